@@ -1,0 +1,56 @@
+// When what we know of a monitor is too old to show as current. Server and phone both apply this.
+const {reportsToUs} = require('./monitorTypes');
+const {DAY, MINUTE, SECOND, fromIso} = require('./time');
+
+const SLACK_MS = MINUTE;
+
+const STATUS_ORDER = ['down', 'degraded', 'no_data', 'pending', 'up', 'paused'];
+
+const reportGraceMs = ({intervalSec}) =>
+  Math.max(30 * SECOND, (intervalSec * SECOND) / 10);
+
+const nextResultWithinMs = monitor =>
+  monitor.intervalSec * SECOND +
+  (reportsToUs(monitor.type) ? reportGraceMs(monitor) : monitor.timeoutMs) +
+  SLACK_MS;
+
+// How long one result speaks for its monitor. Visits come when they come, so real-user data lasts longer.
+const freshForMs = monitor =>
+  monitor.type === 'rum' ? DAY : nextResultWithinMs(monitor);
+
+// Whether a result checked at `checkedAt` (or a wait begun then) has run out. Times are epoch ms.
+const isStaleSince = (monitor, checkedAt, now, reportDueAt = null) =>
+  now >
+  (reportDueAt === null
+    ? checkedAt + freshForMs(monitor)
+    : reportDueAt + SLACK_MS);
+
+// Takes a Monitor as the API gives it. An old answer is stale whatever it says, hence `fetchedAt`.
+const isStale = (monitor, now, fetchedAt = now) => {
+  const {status, type, lastCheckedAt, statusSince, reportDueAt} = monitor;
+  if (status === 'paused' || (status === 'pending' && reportsToUs(type))) {
+    return false;
+  }
+  return (
+    now - fetchedAt > nextResultWithinMs(monitor) ||
+    isStaleSince(
+      monitor,
+      fromIso(lastCheckedAt ?? statusSince),
+      now,
+      fromIso(reportDueAt),
+    )
+  );
+};
+
+// Stale is never green, but a stale failure stays a failure.
+const shownStatus = (status, stale) =>
+  stale && (status === 'up' || status === 'pending') ? 'no_data' : status;
+
+module.exports = {
+  STATUS_ORDER,
+  freshForMs,
+  isStale,
+  isStaleSince,
+  reportGraceMs,
+  shownStatus,
+};

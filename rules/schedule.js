@@ -1,0 +1,40 @@
+// When a monitor's cycles fall. Every location derives the same times from the server's clock.
+const {SECOND, floorTo} = require('./time');
+
+// Neighbouring ids check together: that costs less CPU, and their rows share database pages.
+const GROUP_SIZE = 10;
+// Multiples of the golden ratio stay evenly spread however many groups there are.
+const GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;
+// A regular cycle this soon after the first one would only repeat it.
+const SETTLE_MS = 5 * SECOND;
+
+const phaseOf = (id, intervalSec) =>
+  Math.floor(
+    ((Math.floor(id / GROUP_SIZE) * GOLDEN_RATIO) % 1) * intervalSec * SECOND,
+  );
+
+const slotAt = ({intervalSec, phaseMs}, time) =>
+  floorTo(time - phaseMs, intervalSec * SECOND) + phaseMs;
+
+// A schedule is {intervalSec, phaseMs, startAt}; `startAt` is the last creation, resume or edit.
+const currentCycleAt = (schedule, now) => {
+  const slot = slotAt(schedule, now);
+  return slot < schedule.startAt + SETTLE_MS &&
+    schedule.startAt <= now + SETTLE_MS
+    ? schedule.startAt
+    : slot;
+};
+
+const nextCycleAt = (schedule, now) => {
+  const intervalMs = schedule.intervalSec * SECOND;
+  const slot = slotAt(schedule, now) + intervalMs;
+  return currentCycleAt(schedule, slot) === slot ? slot : slot + intervalMs;
+};
+
+// The cycle of a result that names none. `changedAt` is the last resume or edit, if any.
+const impliedCycleAt = (checkedAt, intervalSec, changedAt) => {
+  const rounded = floorTo(checkedAt, intervalSec * SECOND);
+  return changedAt > rounded && changedAt <= checkedAt ? changedAt : rounded;
+};
+
+module.exports = {currentCycleAt, impliedCycleAt, nextCycleAt, phaseOf};
