@@ -25,10 +25,14 @@ const isStaleSince = (monitor, checkedAt, now, reportDueAt = null) =>
     ? checkedAt + freshForMs(monitor)
     : reportDueAt + SLACK_MS);
 
+// That wait has no deadline: the sender may not be installed yet.
+const waitsForFirstReport = (type, status) =>
+  status === 'pending' && reportsToUs(type);
+
 // Takes a Monitor as the API gives it. An old answer is stale whatever it says, hence `fetchedAt`.
 const isStale = (monitor, now, fetchedAt = now) => {
   const {status, type, lastCheckedAt, statusSince, reportDueAt} = monitor;
-  if (status === 'paused' || (status === 'pending' && reportsToUs(type))) {
+  if (status === 'paused' || waitsForFirstReport(type, status)) {
     return false;
   }
   return (
@@ -53,4 +57,5 @@ module.exports = {
   isStaleSince,
   reportGraceMs,
   shownStatus,
+  waitsForFirstReport,
 };

@@ -1,25 +1,31 @@
 const {RESULT_RETENTION_MS, ROLLUP_RETENTION_MS} = require('./limits');
-const {DAY, HOUR, floorTo} = require('./time');
+const {DAY, HOUR, MINUTE, SECOND, floorTo} = require('./time');
 
 const BUCKET_MS = {'1h': HOUR, '1d': DAY};
 
 // A range with a `bucketSize` is read from rollups, the others from raw results.
 const RANGES = {
-  '1h': {label: '1 h', spanMs: HOUR},
-  '24h': {label: '24 h', spanMs: DAY},
-  '7d': {label: '7 d', spanMs: 7 * DAY, bucketSize: '1h'},
-  '30d': {label: '30 d', spanMs: 30 * DAY, bucketSize: '1h'},
-  '90d': {label: '90 d', spanMs: 90 * DAY, bucketSize: '1d'},
+  '1h': {label: '1 h', spanMs: HOUR, chartStepMs: 10 * SECOND},
+  '24h': {label: '24 h', spanMs: DAY, chartStepMs: 5 * MINUTE},
+  '7d': {label: '7 d', spanMs: 7 * DAY, chartStepMs: HOUR, bucketSize: '1h'},
+  '30d': {
+    label: '30 d',
+    spanMs: 30 * DAY,
+    chartStepMs: 3 * HOUR,
+    bucketSize: '1h',
+  },
+  '90d': {label: '90 d', spanMs: 90 * DAY, chartStepMs: DAY, bucketSize: '1d'},
 };
 
-// Both ends are inclusive. A rollup window ends with the whole bucket that holds `to`.
-const windowOf = (range, to) => {
+// Both ends are inclusive. A rollup window takes in the whole bucket that holds `end`, as far as `now`.
+const windowOf = (range, end, now) => {
   const {spanMs, bucketSize} = RANGES[range];
+  const to = Math.min(end, now);
   if (!bucketSize) {
     return {from: to - spanMs, to};
   }
-  const bucketMs = BUCKET_MS[bucketSize];
-  return {from: floorTo(to, bucketMs) + bucketMs - spanMs, to};
+  const bucketEnd = floorTo(to, BUCKET_MS[bucketSize]) + BUCKET_MS[bucketSize];
+  return {from: bucketEnd - spanMs, to: Math.min(bucketEnd - 1, now)};
 };
 
 // The oldest `to` that a range can be moved back to.

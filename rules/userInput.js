@@ -89,7 +89,7 @@ const note = blankAs(
 );
 
 const DEVICE_FIELDS = {
-  pushHandle: line(1024, 'Send the handle that the push channel gave'),
+  pushHandle: line(512, 'Send the handle that the push channel gave'),
   platform: v.picklist(['ios', 'android', 'web'], 'Use ios, android or web'),
 };
 

@@ -1,0 +1,70 @@
+// Delivers results in order. They touch the disk only when the server does not take them.
+const {repeat} = require('./repeat');
+
+const BATCH_SIZE = 500;
+// Long enough for checks that started together to share a request.
+const GATHER_MS = 250;
+const RETRY_MS = 2000;
+// Only reached if the disk fails while the server is away.
+const MAX_IN_MEMORY = 50000;
+
+// `send({results, backlog})` resolves once the server has them.
+const startOutbox = (send, spool, log) => {
+  let waiting = [];
+  let spooled = true;
+
+  const spill = () => {
+    waiting = waiting.slice(-MAX_IN_MEMORY);
+    if (waiting.length > 0) {
+      spool.append(waiting);
+      waiting = [];
+      spooled = true;
+    }
+  };
+
+  const sendSpooled = async signal => {
+    const {results, more, drop} = spool.peek(BATCH_SIZE);
+    if (results.length > 0) {
+      await send({results, backlog: more || waiting.length > 0}, signal);
+      drop();
+    }
+    spooled = more;
+  };
+
+  const sendWaiting = async signal => {
+    const results = waiting.slice(0, BATCH_SIZE);
+    await send({results, backlog: waiting.length > results.length}, signal);
+    waiting.splice(0, results.length);
+  };
+
+  const stopSending = repeat(
+    'Delivering results',
+    RETRY_MS,
+    log,
+    async signal => {
+      try {
+        while (spooled) {
+          await sendSpooled(signal);
+        }
+        if (waiting.length > 0) {
+          await sendWaiting(signal);
+        }
+      } catch (error) {
+        spill();
+        throw error;
+      }
+      return waiting.length >= BATCH_SIZE ? 0 : GATHER_MS;
+    },
+  );
+
+  return {
+    add: result => waiting.push(result),
+    async stop() {
+      await stopSending();
+      spill();
+      spool.close();
+    },
+  };
+};
+
+module.exports = {startOutbox};

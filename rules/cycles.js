@@ -1,0 +1,97 @@
+// Gathers results into cycles and judges those in order. `cycles` is plain data, changed in place.
+const {MAX_CLOCK_AHEAD_MS} = require('./limits');
+const {
+  changedDownSpans,
+  freshStanding,
+  hasFailed,
+  nextStanding,
+} = require('./status');
+const {SECOND} = require('./time');
+
+const STRAGGLER_MS = 5 * SECOND;
+// Bounds the stored state while one probe's long backlog waits for another's.
+const MAX_OPEN_CYCLES = 240;
+
+const freshCycles = (status, now) => ({
+  standing: freshStanding(status, now),
+  open: [],
+  judged: null,
+});
+
+const cycleFor = (cycles, cycleAt, now) => {
+  // Cycles from before the clock was set back would otherwise outrank every new one.
+  if (cycles.judged?.at > now + MAX_CLOCK_AHEAD_MS) {
+    Object.assign(cycles, {judged: null, open: []});
+    Object.assign(cycles.standing, {checkedAt: null, downSpan: null});
+  }
+  const {judged, open} = cycles;
+  if (judged && cycleAt <= judged.at) {
+    return cycleAt === judged.at ? judged : null;
+  }
+  let cycle = open.find(({at}) => at === cycleAt);
+  if (!cycle) {
+    cycle = {at: cycleAt, receivedAt: now, outcomes: []};
+    open.push(cycle);
+    open.sort((a, b) => a.at - b.at);
+  }
+  return cycle;
+};
+
+// A result for a cycle older than the newest judged one is history only.
+const addOutcome = (cycles, {cycleAt, location, checkedAt, error}, now) => {
+  const cycle = cycleFor(cycles, cycleAt, now);
+  const earlier = cycle?.outcomes.find(other => other.location === location);
+  if (!cycle || earlier?.checkedAt > checkedAt) {
+    return;
+  }
+  cycle.outcomes = cycle.outcomes.filter(other => other !== earlier);
+  cycle.outcomes.push({location, checkedAt, error});
+  cycle.changed = true;
+};
+
+const deadlineOf = (monitor, cycle, waitUntil) =>
+  Math.max(cycle.receivedAt + monitor.timeoutMs + STRAGGLER_MS, waitUntil);
+
+const judge = (monitor, cycles, {at, outcomes}, before) => {
+  const replaced = cycles.standing;
+  const again = before !== replaced;
+  const standing = nextStanding(monitor, before, outcomes);
+  Object.assign(cycles, {standing, judged: {at, outcomes, before}});
+  const withdrawn =
+    again && replaced.downSpan
+      ? [{from: replaced.downSpan.from, to: replaced.downSpan.from}]
+      : [];
+  return {
+    ...standing,
+    repeated: again && standing.status === replaced.status,
+    downSpans: [
+      ...withdrawn,
+      ...changedDownSpans(before, standing, standing.checkedAt),
+    ],
+  };
+};
+
+// Gives a verdict for each cycle that can be judged now. Until `waitUntil`, no cycle times out.
+const judgeCycles = (monitor, cycles, now, waitUntil = 0) => {
+  const {judged, open} = cycles;
+  const verdicts = judged?.changed
+    ? [judge(monitor, cycles, judged, judged.before)]
+    : [];
+  const lastDecided = open.findLastIndex(
+    (cycle, index) =>
+      cycle.outcomes.length >= monitor.locations.length ||
+      cycle.outcomes.filter(hasFailed).length >= monitor.failThreshold ||
+      now >= deadlineOf(monitor, cycle, waitUntil) ||
+      index < open.length - MAX_OPEN_CYCLES,
+  );
+  for (const cycle of open.splice(0, lastDecided + 1)) {
+    verdicts.push(judge(monitor, cycles, cycle, cycles.standing));
+  }
+  return verdicts;
+};
+
+// Infinity when no cycle is waiting.
+const nextDeadline = (monitor, cycles, waitUntil = 0) =>
+  Math.min(...cycles.open.map(cycle => deadlineOf(monitor, cycle, waitUntil)));
+
+module.exports = {addOutcome, freshCycles, judgeCycles, nextDeadline};

@@ -1,0 +1,152 @@
+// Uptime and response-time figures. A tally is the running count behind them; rollups store tallies.
+const {METRICS} = require('./monitorTypes');
+
+// Times below EXACT_MS get a bin each. Above, bins grow by BIN_RATIO, which keeps p95 within 5%.
+const EXACT_MS = 50;
+const BIN_RATIO = 1.08;
+
+const binOf = ms =>
+  ms < EXACT_MS
+    ? ms
+    : EXACT_MS + Math.floor(Math.log(ms / EXACT_MS) / Math.log(BIN_RATIO));
+
+const msOfBin = bin =>
+  bin < EXACT_MS
+    ? bin
+    : Math.round(
+        (EXACT_MS * BIN_RATIO ** (bin - EXACT_MS) * 2 * BIN_RATIO) /
+          (1 + BIN_RATIO),
+      );
+
+const toTenths = value => Math.round(value * 10) / 10;
+
+const uptimePct = (okCount, totalCount) => {
+  if (totalCount === 0) {
+    return null;
+  }
+  const rounded = Math.round((okCount * 1000) / totalCount) / 10;
+  const lowest = okCount > 0 ? 0.1 : 0;
+  const highest = okCount < totalCount ? 99.9 : 100;
+  return Math.min(highest, Math.max(lowest, rounded));
+};
+
+// `times` and each of `metrics` is {count, sum, max}. `bins` is a flat list: bin, count, bin, count…
+const emptyTally = () => ({
+  okCount: 0,
+  totalCount: 0,
+  times: {count: 0, sum: 0, max: 0},
+  bins: [],
+  metrics: null,
+});
+
+const addValues = (values, count, sum, max) => {
+  values.count += count;
+  values.sum += sum;
+  values.max = Math.max(values.max, max);
+};
+
+const addMetric = (tally, name, count, sum, max) => {
+  tally.metrics ??= {};
+  tally.metrics[name] ??= {count: 0, sum: 0, max: 0};
+  addValues(tally.metrics[name], count, sum, max);
+};
+
+const addToBin = (bins, bin, count) => {
+  let index = 0;
+  while (index < bins.length && bins[index] !== bin) {
+    index += 2;
+  }
+  bins[index] = bin;
+  bins[index + 1] = (bins[index + 1] ?? 0) + count;
+};
+
+const isTimed = result => result.ok && result.responseMs !== null;
+
+const addResult = (tally, result) => {
+  tally.totalCount += 1;
+  tally.okCount += result.ok ? 1 : 0;
+  if (isTimed(result)) {
+    addValues(tally.times, 1, result.responseMs, result.responseMs);
+    addToBin(tally.bins, binOf(result.responseMs), 1);
+  }
+  for (const name in result.metrics) {
+    if (Object.hasOwn(METRICS, name)) {
+      addMetric(tally, name, 1, result.metrics[name], result.metrics[name]);
+    }
+  }
+  return tally;
+};
+
+const addTally = (tally, {okCount, totalCount, times, bins, metrics}) => {
+  tally.okCount += okCount;
+  tally.totalCount += totalCount;
+  addValues(tally.times, times.count, times.sum, times.max);
+  for (let index = 0; index < bins.length; index += 2) {
+    addToBin(tally.bins, bins[index], bins[index + 1]);
+  }
+  for (const name in metrics) {
+    const {count, sum, max} = metrics[name];
+    addMetric(tally, name, count, sum, max);
+  }
+  return tally;
+};
+
+const basicFigures = ({okCount, totalCount, times}) => ({
+  uptimePct: uptimePct(okCount, totalCount),
+  okCount,
+  totalCount,
+  avgMs: times.count ? toTenths(times.sum / times.count) : null,
+  maxMs: times.count ? times.max : null,
+});
+
+const metricFigures = ({metrics}) =>
+  metrics
+    ? Object.fromEntries(
+        Object.entries(metrics).map(([name, {count, sum, max}]) => [
+          name,
+          {avg: toTenths(sum / count), max},
+        ]),
+      )
+    : undefined;
+
+// Nearest rank: the smallest value that `percent` of the values do not exceed.
+const rankOf = (percent, count) => Math.ceil((percent * count) / 100);
+
+const percentile = (values, percent) =>
+  Float64Array.from(values).sort()[rankOf(percent, values.length) - 1] ?? null;
+
+const p95OfBins = ({bins, times}) => {
+  const counts = [];
+  for (let index = 0; index < bins.length; index += 2) {
+    counts[bins[index]] = bins[index + 1];
+  }
+  let left = rankOf(95, times.count);
+  const bin = counts.findIndex((count = 0) => (left -= count) <= 0);
+  return bin < 0 ? null : Math.min(msOfBin(bin), times.max);
+};
+
+const figuresOfResults = results => ({
+  ...basicFigures(results.reduce(addResult, emptyTally())),
+  p95Ms: percentile(
+    results.filter(isTimed).map(result => result.responseMs),
+    95,
+  ),
+});
+
+const figuresOfTallies = tallies => {
+  const total = tallies.reduce(addTally, emptyTally());
+  return {...basicFigures(total), p95Ms: p95OfBins(total)};
+};
+
+module.exports = {
+  addResult,
+  addTally,
+  basicFigures,
+  emptyTally,
+  figuresOfResults,
+  figuresOfTallies,
+  isTimed,
+  metricFigures,
+  percentile,
+  uptimePct,
+};

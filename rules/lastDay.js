@@ -1,0 +1,75 @@
+// A monitor's hourly counts for the last day, behind the Dashboard's strip and 24-hour uptime.
+// Each is a list, [hour, ok, total, wasDown], as they are rewritten with every result.
+const {uptimePct} = require('./figures');
+const {DAY, HOUR} = require('./time');
+
+const STRIP_HOURS = 24;
+
+const hourOf = time => Math.floor(time / HOUR);
+
+const withHour = (hours, time, now, change) => {
+  const hour = hourOf(time);
+  const counts = hours.find(([at]) => at === hour) ?? [hour, 0, 0, 0];
+  return [...hours.filter(other => other !== counts), change(counts)].filter(
+    ([at]) => at >= hourOf(now - DAY),
+  );
+};
+
+const countResult = (hours, {checkedAt, ok}, now) =>
+  withHour(hours, checkedAt, now, ([hour, okCount, total, wasDown]) => [
+    hour,
+    okCount + (ok ? 1 : 0),
+    total + 1,
+    wasDown,
+  ]);
+
+const markDown = (hours, time, now) =>
+  withHour(hours, time, now, ([hour, ok, total]) => [hour, ok, total, 1]);
+
+const stripOf = (hours, now) => {
+  const letters = Array(STRIP_HOURS).fill('-');
+  for (const [hour, ok, total, wasDown] of hours) {
+    const index = hour - hourOf(now) + STRIP_HOURS - 1;
+    if (index >= 0 && index < STRIP_HOURS) {
+      letters[index] = wasDown ? 'd' : ok < total ? 'f' : 'u';
+    }
+  }
+  return letters.join('');
+};
+
+// The last 24 hours begin part of the way through an hour. This is that part, both ends inclusive.
+const edgeOf = now => ({
+  from: now - DAY,
+  to: (hourOf(now - DAY) + 1) * HOUR - 1,
+});
+
+const wholeHourCounts = (hours, now) => {
+  const counts = {okCount: 0, totalCount: 0};
+  for (const [hour, ok, total] of hours) {
+    if (hour > hourOf(now - DAY)) {
+      counts.okCount += ok;
+      counts.totalCount += total;
+    }
+  }
+  return counts;
+};
+
+// The edge has to be counted from raw results, which a day of nothing but passes can spare.
+const needsEdge = (hours, now) =>
+  hours.some(([hour]) => hour === hourOf(now - DAY)) &&
+  (hours.some(([, ok, total]) => ok < total) ||
+    wholeHourCounts(hours, now).totalCount === 0);
+
+const lastDayUptime = (hours, now, edge = {okCount: 0, totalCount: 0}) => {
+  const {okCount, totalCount} = wholeHourCounts(hours, now);
+  return uptimePct(okCount + edge.okCount, totalCount + edge.totalCount);
+};
+
+module.exports = {
+  countResult,
+  edgeOf,
+  lastDayUptime,
+  markDown,
+  needsEdge,
+  stripOf,
+};

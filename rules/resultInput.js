@@ -1,0 +1,96 @@
+const v = require('valibot');
+const {withoutControlCharacters} = require('./fields');
+const {
+  MAX_CLOCK_AHEAD_MS,
+  MAX_ERROR_LENGTH,
+  RESULT_RETENTION_MS,
+} = require('./limits');
+const {DAY} = require('./time');
+
+const MAX_METRICS = 8;
+const ISO_TIME =
+  /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/;
+
+// Gives epoch ms. Date.parse alone would guess at the zone, and at almost any text.
+const isoTime = message =>
+  v.pipe(
+    v.string(message),
+    v.regex(ISO_TIME, message),
+    v.transform(Date.parse),
+    v.finite(message),
+  );
+
+const optional = schema => v.nullish(schema, null);
+const time = isoTime();
+const duration = v.pipe(v.number(), v.minValue(0), v.maxValue(DAY));
+const reason = v.pipe(
+  v.string(),
+  v.transform(text =>
+    withoutControlCharacters(text.slice(0, MAX_ERROR_LENGTH)).toWellFormed(),
+  ),
+);
+
+const origin = {
+  monitorId: v.string(),
+  location: optional(v.string()),
+  checkedAt: time,
+  startAt: optional(time),
+};
+
+const RESULT = v.union([
+  v.object({
+    ...origin,
+    cycleAt: optional(time),
+    ok: v.boolean(),
+    responseMs: optional(v.pipe(duration, v.transform(Math.round))),
+    statusCode: optional(
+      v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(999)),
+    ),
+    error: optional(reason),
+    metrics: optional(
+      v.pipe(
+        v.record(
+          v.pipe(v.string(), v.regex(/^\w{1,32}$/)),
+          v.pipe(
+            v.number(),
+            v.minValue(0),
+            v.maxValue(Number.MAX_SAFE_INTEGER),
+          ),
+        ),
+        v.maxEntries(MAX_METRICS),
+        v.transform(metrics => (Object.keys(metrics).length ? metrics : null)),
+      ),
+    ),
+    timings: optional(
+      v.partial(
+        v.object({
+          dnsMs: duration,
+          connectMs: duration,
+          tlsMs: duration,
+          waitMs: duration,
+          downloadMs: duration,
+        }),
+      ),
+    ),
+    certExpiresAt: optional(time),
+  }),
+  v.object({...origin, skipped: reason}),
+]);
+
+// Gives a probe's result with times in epoch ms, or null if it is invalid.
+const readResult = (input, now) => {
+  const {success, output: result} = v.safeParse(RESULT, input);
+  const isTimely = at =>
+    at >= now - RESULT_RETENTION_MS && at <= now + MAX_CLOCK_AHEAD_MS;
+  if (
+    !success ||
+    !isTimely(result.checkedAt) ||
+    !isTimely(result.cycleAt ?? now)
+  ) {
+    return null;
+  }
+  result.error = result.ok ? null : result.error || 'Check failed';
+  return result;
+};
+
+module.exports = {isoTime, readResult};

@@ -1,0 +1,92 @@
+// The HTTP API and the engine's ticker, around one database. Nothing here listens or sets a timer.
+const fastify = require('fastify');
+const {MAX_REQUEST_BYTES} = require('../rules/limits');
+const {createChanges} = require('./changes');
+const {createTicker} = require('./engine/ticker');
+const {Refusal} = require('./errors');
+const {createMailer} = require('./mail');
+const {guardRoutes} = require('./routes/access');
+const {answerFailure} = require('./routes/failures');
+
+const ROUTES = [
+  require('./routes/alerts'),
+  require('./routes/auth'),
+  require('./routes/health'),
+  require('./routes/incidents'),
+  require('./routes/me'),
+  require('./routes/monitors'),
+  require('./routes/probes'),
+  require('./routes/reports'),
+  require('./routes/team'),
+  require('./routes/webApp'),
+];
+
+const securityHeaders = ({sentryDsn}) => ({
+  contentSecurityPolicy: {
+    directives: {
+      connectSrc: ["'self'", ...(sentryDsn ? [new URL(sentryDsn).origin] : [])],
+      // HTTPS is the TLS proxy's business, and a server on a LAN may have none.
+      upgradeInsecureRequests: null,
+    },
+  },
+  strictTransportSecurity: false,
+});
+
+// Clients often label an empty body as JSON.
+const acceptEmptyJson = app => {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser(
+    'application/json',
+    {parseAs: 'string'},
+    (request, text, done) => (text ? parse(request, text, done) : done(null)),
+  );
+};
+
+const createApp = async ({db, clock, log, settings}) => {
+  const context = {
+    db,
+    clock,
+    log,
+    publicUrl: settings.publicUrl,
+    sentryDsn: settings.sentryDsn,
+    localProbe: settings.localProbe,
+    sendMail: createMailer(settings, log),
+    changes: createChanges(),
+    upSince: clock.now(),
+  };
+  context.ticker = createTicker(context);
+  await context.ticker.tick();
+
+  const app = fastify({
+    bodyLimit: MAX_REQUEST_BYTES,
+    requestTimeout: 60000,
+    trustProxy: settings.trustProxy,
+    frameworkErrors: answerFailure(log),
+  });
+  app.setErrorHandler(answerFailure(log));
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found', 'There is no such route');
+  });
+  acceptEmptyJson(app);
+  await app.register(require('@fastify/helmet'), securityHeaders(settings));
+  await app.register(require('@fastify/etag'), {weak: true});
+  await app.register(require('@fastify/compress'), {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+  });
+  await app.register(require('@fastify/rate-limit'), {global: false});
+  app.addHook('onRequest', async (_, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  app.addHook('onSend', async (_, reply) => {
+    reply.header('x-server-time', clock.now());
+  });
+  app.addHook('preClose', async () => context.changes.close());
+  guardRoutes(app, context);
+  for (const addRoutes of ROUTES) {
+    app.register(async scope => addRoutes(scope, context));
+  }
+  return {app, context};
+};
+
+module.exports = {createApp};

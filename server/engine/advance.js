@@ -1,0 +1,98 @@
+// The one way a monitor's state moves on: lock it, store results, judge cycles, follow up, save.
+const {addOutcome, judgeCycles, nextDeadline} = require('../../rules/cycles');
+const {countResult, markDown} = require('../../rules/lastDay');
+const {MINUTE, SECOND} = require('../../rules/time');
+const {inTransaction} = require('../store/database');
+const {saveDownSpans} = require('../store/downSpans');
+const {listUnresolved} = require('../store/incidents');
+const {lockMonitors, saveStates} = require('../store/monitors');
+const {insertResults} = require('../store/results');
+const {rollUp} = require('../store/rollups');
+const {followVerdicts} = require('./incidents');
+const {noteLatest, startAtOf} = require('./state');
+
+// After a start, how long incomplete cycles wait for the results that probes kept meanwhile.
+const BACKLOG_WAIT_MS = MINUTE;
+
+// A result with no `cycleAt` is history only.
+const record = async (trx, monitors, results, now) => {
+  const added = results.length > 0 ? await insertResults(trx, results) : [];
+  if (added.length > 0) {
+    await rollUp(trx, added);
+  }
+  for (const result of added) {
+    const {state} = monitors.get(result.monitorId);
+    state.hours = countResult(state.hours, result, now);
+    if (result.cycleAt !== null) {
+      noteLatest(state, result, now);
+      addOutcome(state.cycles, result, now);
+    }
+  }
+  return added.length;
+};
+
+const settle = async (trx, monitor, stored, {now, upSince, backlog}) => {
+  const {state} = monitor;
+  const waitUntil =
+    startAtOf(monitor) < upSince ? upSince + BACKLOG_WAIT_MS : 0;
+  const verdicts = judgeCycles(monitor, state.cycles, now, waitUntil);
+  for (const {status, checkedAt} of verdicts) {
+    if (status === 'down') {
+      state.hours = markDown(state.hours, checkedAt, now);
+    }
+  }
+  await saveDownSpans(
+    trx,
+    monitor.id,
+    verdicts.flatMap(verdict => verdict.downSpans),
+  );
+  const {open, judged} = state.cycles;
+  const newerCycleRan = now - judged?.at > monitor.intervalSec * SECOND;
+  const incident = await followVerdicts(trx, monitor, stored, {
+    verdicts,
+    caughtUp: open.length === 0 && !(backlog && newerCycleRan),
+    now,
+  });
+  const wakeAt = Math.min(
+    nextDeadline(monitor, state.cycles, waitUntil),
+    state.reports?.dueAt ?? Infinity,
+    incident?.alertBy ?? Infinity,
+  );
+  monitor.wakeAt = wakeAt === Infinity ? null : wakeAt;
+  return incident;
+};
+
+// `gather(monitors, now)` gets those of the ids that exist, as a Map, and gives the results to store.
+// Gives the number of results that were new.
+const advanceMonitors = async (context, ids, gather, {backlog} = {}) => {
+  const {db, clock, changes, upSince} = context;
+  let mayHaveAlerted = false;
+  const added = await inTransaction(db, async trx => {
+    const monitors = await lockMonitors(trx, ids);
+    const now = clock.now();
+    const byId = new Map(monitors.map(monitor => [monitor.id, monitor]));
+    const count = await record(trx, byId, gather(byId, now), now);
+    const incidents = new Map(
+      (await listUnresolved(trx, ids)).map(item => [item.monitorId, item]),
+    );
+    for (const monitor of monitors) {
+      const stored = incidents.get(monitor.id);
+      const incident = await settle(trx, monitor, stored, {
+        now,
+        upSince,
+        backlog,
+      });
+      mayHaveAlerted ||= Boolean(stored || incident);
+    }
+    if (monitors.length > 0) {
+      await saveStates(trx, monitors);
+    }
+    return count;
+  });
+  if (mayHaveAlerted) {
+    changes.announce('alerts');
+  }
+  return added;
+};
+
+module.exports = {advanceMonitors};

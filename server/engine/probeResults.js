@@ -1,0 +1,70 @@
+const {MAX_CLOCK_AHEAD_MS} = require('../../rules/limits');
+const {readResult} = require('../../rules/resultInput');
+const {impliedCycleAt} = require('../../rules/schedule');
+const {readId} = require('../ids');
+const {advanceMonitors} = require('./advance');
+const {noteSkipped, startAtOf} = require('./state');
+
+// Whether the result was checked under the monitor's present settings.
+const isCurrent = (monitor, result, now) => {
+  if (monitor.paused) {
+    return false;
+  }
+  if (result.startAt !== null) {
+    return result.startAt === startAtOf(monitor);
+  }
+  const clockWasSetBack = monitor.restartedAt > now + MAX_CLOCK_AHEAD_MS;
+  return result.checkedAt >= monitor.restartedAt || clockWasSetBack;
+};
+
+const cycleOf = (monitor, result) =>
+  result.cycleAt ??
+  impliedCycleAt(result.checkedAt, monitor.intervalSec, monitor.restartedAt);
+
+// Takes a probe's batch, and counts what became of it.
+const ingestResults = async (context, location, inputs, {backlog}) => {
+  const receivedAt = context.clock.now();
+  const results = inputs
+    .map(input => readResult(input, receivedAt))
+    .filter(result => result && [null, location.code].includes(result.location))
+    .map(result =>
+      Object.assign(result, {
+        monitorId: readId(result.monitorId),
+        location: location.code,
+        locationId: location.id,
+      }),
+    );
+  const toStore = [];
+  let skipped = 0;
+
+  const gather = (monitors, now) => {
+    for (const result of results) {
+      const monitor = monitors.get(result.monitorId);
+      if (!monitor?.locations.includes(location.code)) {
+        continue;
+      }
+      const current = isCurrent(monitor, result, now);
+      if (result.skipped === undefined) {
+        result.cycleAt = current ? cycleOf(monitor, result) : null;
+        toStore.push(result);
+        continue;
+      }
+      skipped += 1;
+      if (current) {
+        noteSkipped(monitor.state, result);
+      }
+    }
+    return toStore;
+  };
+
+  const ids = [...new Set(results.map(result => result.monitorId))];
+  const added =
+    ids.length > 0 ? await advanceMonitors(context, ids, gather, {backlog}) : 0;
+  return {
+    accepted: added + skipped,
+    duplicates: toStore.length - added,
+    rejected: inputs.length - toStore.length - skipped,
+  };
+};
+
+module.exports = {ingestResults};

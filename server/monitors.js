@@ -1,0 +1,102 @@
+// Adding, changing and deleting monitors.
+const {isDeepStrictEqual} = require('node:util');
+const v = require('valibot');
+const {checkFields, flag} = require('../rules/fields');
+const {MAX_MONITORS} = require('../rules/limits');
+const {checkMonitor} = require('../rules/monitorInput');
+const {reportsToUs} = require('../rules/monitorTypes');
+const {changedDownSpans} = require('../rules/status');
+const {restartedState, startAtOf} = require('./engine/state');
+const {Refusal, found, valid} = require('./errors');
+const {newToken} = require('./secrets');
+const {inTransaction} = require('./store/database');
+const {saveDownSpans} = require('./store/downSpans');
+const {bumpVersions, lockLocations} = require('./store/locations');
+const store = require('./store/monitors');
+
+const readSettings = (input, locationCodes, saved) => {
+  const merged = {paused: false, ...saved, ...input};
+  return {
+    ...valid(checkMonitor(merged, {locationCodes, savedTarget: saved?.target})),
+    ...valid(checkFields({paused: v.nullish(flag, false)}, merged)),
+  };
+};
+
+const reportTokenFor = ({type, reportToken}) =>
+  reportsToUs(type) ? reportToken ?? newToken(16) : null;
+
+const changingMonitors = async ({db, clock, changes}, work) => {
+  const outcome = await inTransaction(db, async trx => {
+    const locationCodes = (await lockLocations(trx)).map(({code}) => code);
+    return work(trx, locationCodes, clock.now());
+  });
+  changes.announce('assignments');
+  return outcome;
+};
+
+const lockOwnMonitor = async (trx, user, id) => {
+  const [monitor] = await store.lockMonitors(trx, [id]);
+  return found(monitor?.accountId === user.accountId && monitor, 'monitor');
+};
+
+const addMonitor = (context, user, input) =>
+  changingMonitors(context, async (trx, locationCodes, now) => {
+    const settings = readSettings(input, locationCodes);
+    if ((await store.countMonitors(trx, user.accountId)) >= MAX_MONITORS) {
+      const limit = MAX_MONITORS.toLocaleString('en');
+      throw new Refusal(
+        'conflict',
+        `An account holds at most ${limit} monitors`,
+      );
+    }
+    await bumpVersions(trx, settings.locations);
+    return store.insertMonitor(trx, {
+      ...settings,
+      accountId: user.accountId,
+      reportToken: reportTokenFor(settings),
+      createdBy: user.id,
+      createdAt: now,
+      updatedAt: now,
+      restartedAt: null,
+      state: restartedState(settings, now),
+    });
+  });
+
+// Everything but the name and the order of locations changes what a result means.
+const checkSettingsDiffer = (saved, {name, locations, ...settings}) =>
+  !isDeepStrictEqual(locations.toSorted(), saved.locations.toSorted()) ||
+  Object.keys(settings).some(key => settings[key] !== saved[key]);
+
+const restart = async (trx, saved, monitor, now) => {
+  // Probes tell one set of settings from the next by this time.
+  monitor.restartedAt = now === startAtOf(saved) ? now + 1 : now;
+  monitor.state = restartedState(monitor, now);
+  // Lets the engine send any alert that was waiting on the cycles dropped here.
+  monitor.wakeAt = now;
+  const {standing} = saved.state.cycles;
+  await saveDownSpans(trx, saved.id, changedDownSpans(standing, {}, now));
+  await store.saveStates(trx, [monitor]);
+  await bumpVersions(trx, [...saved.locations, ...monitor.locations]);
+};
+
+const changeMonitor = (context, user, id, input) =>
+  changingMonitors(context, async (trx, locationCodes, now) => {
+    const saved = await lockOwnMonitor(trx, user, id);
+    const settings = readSettings(input, locationCodes, saved);
+    const monitor = {...saved, ...settings, updatedAt: now};
+    monitor.reportToken = reportTokenFor(monitor);
+    if (checkSettingsDiffer(saved, settings)) {
+      await restart(trx, saved, monitor, now);
+    }
+    await store.updateSettings(trx, monitor);
+    return monitor;
+  });
+
+const removeMonitor = (context, user, id) =>
+  changingMonitors(context, async trx => {
+    const {locations} = await lockOwnMonitor(trx, user, id);
+    await store.deleteMonitor(trx, id);
+    await bumpVersions(trx, locations);
+  });
+
+module.exports = {addMonitor, changeMonitor, removeMonitor};

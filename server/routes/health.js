@@ -1,0 +1,17 @@
+const {Refusal} = require('../errors');
+const {LOCAL_LOCATION, isSilent} = require('../locations');
+const {findLocation} = require('../store/locations');
+const {allow} = require('./access');
+
+module.exports = (app, {db, clock, ticker, localProbe}) => {
+  app.get('/health', allow('anyone'), async () => {
+    const local = await findLocation(db, {code: LOCAL_LOCATION.code});
+    if (ticker.isStalled()) {
+      throw new Refusal('unavailable', 'The cycle engine has stalled');
+    }
+    if (localProbe && local && isSilent(local, clock.now())) {
+      throw new Refusal('unavailable', 'The built-in probe has stalled');
+    }
+    return {ok: true};
+  });
+};

@@ -1,0 +1,36 @@
+const v = require('valibot');
+const {blankAs, checkFields, wholeNumber} = require('../../rules/fields');
+const {SECOND} = require('../../rules/time');
+const {Refusal, valid} = require('../errors');
+const {readId} = require('../ids');
+
+const idOf = request => readId(request.params.id);
+
+const bodyOf = ({body = {}}) => {
+  if (typeof body !== 'object' || body === null || Array.isArray(body)) {
+    throw new Refusal('invalid', 'Send a JSON object as the body');
+  }
+  return body;
+};
+
+// A parameter left empty, as in `?state=`, counts as absent.
+const queryOf = (request, schemas) =>
+  valid(
+    checkFields(
+      schemas,
+      Object.fromEntries(
+        Object.entries(request.query).filter(([, value]) => value !== ''),
+      ),
+    ),
+  );
+
+const optionalId = v.optional(wholeNumber(0, 999999999, 'Use an id'));
+
+// Takes seconds and gives ms. Asking for longer than `maxSec` waits `maxSec`.
+const waitUpTo = maxSec =>
+  v.pipe(
+    blankAs(0, wholeNumber(0, Infinity, 'Use a whole number of seconds')),
+    v.transform(seconds => Math.min(seconds, maxSec) * SECOND),
+  );
+
+module.exports = {bodyOf, idOf, optionalId, queryOf, waitUpTo};

@@ -1,0 +1,74 @@
+const v = require('valibot');
+const {MAX_BATCH_RESULTS} = require('../../rules/limits');
+const {phaseOf} = require('../../rules/schedule');
+const {toIso} = require('../../rules/time');
+const {ingestResults} = require('../engine/probeResults');
+const {startAtOf} = require('../engine/state');
+const {Refusal} = require('../errors');
+const {locationOfToken} = require('../locations');
+const {findLocation} = require('../store/locations');
+const {listActiveMonitorsAt} = require('../store/monitors');
+const {allow, bearerToken} = require('./access');
+const {bodyOf, queryOf, waitUpTo} = require('./input');
+
+const POLL_QUERY = {
+  version: v.optional(v.string('Send one version')),
+  wait: waitUpTo(25),
+};
+
+const assignmentOf = (monitor, code) => ({
+  id: String(monitor.id),
+  type: monitor.type,
+  target: monitor.target,
+  intervalSec: monitor.intervalSec,
+  timeoutMs: monitor.timeoutMs,
+  expectedStatus: monitor.expectedStatus,
+  keyword: monitor.keyword,
+  startAt: toIso(startAtOf(monitor)),
+  phaseMs: phaseOf(monitor.id, monitor.intervalSec),
+  lastCheckedAt: toIso(
+    monitor.state.latest.find(({location}) => location === code)?.checkedAt,
+  ),
+});
+
+module.exports = (app, context) => {
+  const {db, clock, changes} = context;
+
+  app.get('/probe/monitors', allow('probe'), async request => {
+    const query = queryOf(request, POLL_QUERY);
+    const {tokenHash} = request.location;
+    const isNews = location => String(location?.version) !== query.version;
+    await changes.waitUntil(
+      'assignments',
+      query.wait,
+      async () =>
+        request.socket.destroyed || isNews(await findLocation(db, {tokenHash})),
+    );
+    // The token may have been revoked while we waited.
+    const location = await locationOfToken(context, bearerToken(request));
+    const monitors = isNews(location)
+      ? await listActiveMonitorsAt(db, location.id)
+      : undefined;
+    return {
+      location: location.code,
+      version: String(location.version),
+      monitors: monitors?.map(monitor => assignmentOf(monitor, location.code)),
+      serverTime: toIso(clock.now()),
+    };
+  });
+
+  app.post('/probe/results', allow('probe'), async request => {
+    const {results, backlog} = bodyOf(request);
+    if (!Array.isArray(results)) {
+      const message = 'Send a list of results';
+      throw new Refusal('invalid', message, {results: message});
+    }
+    if (results.length > MAX_BATCH_RESULTS) {
+      const limit = MAX_BATCH_RESULTS.toLocaleString('en');
+      throw new Refusal('too_large', `A batch holds at most ${limit} results`);
+    }
+    return ingestResults(context, request.location, results, {
+      backlog: backlog === true,
+    });
+  });
+};

@@ -1,0 +1,59 @@
+// Starts everything that `serve` runs.
+const {isIPv6} = require('node:net');
+const {repeat} = require('../probe/repeat');
+const {MINUTE, SECOND} = require('../rules/time');
+const {createApp} = require('./app');
+const {sweep} = require('./engine/sweeper');
+const {Refusal} = require('./errors');
+const {startLocalProbe} = require('./localProbe');
+const {claimLocalLocation} = require('./locations');
+const {openDatabase} = require('./store/database');
+
+const LOOPBACK_FOR = {'0.0.0.0': '127.0.0.1', '::': '::1'};
+const CLOSE_WITHIN_MS = 3 * SECOND;
+
+const listen = async (app, {host, port}) => {
+  try {
+    await app.listen({host, port});
+  } catch (error) {
+    throw error.code === 'EADDRINUSE'
+      ? new Refusal(
+          'conflict',
+          `Port ${port} is in use. Stop what is using it, or set PORT to another.`,
+        )
+      : error;
+  }
+  const reachable = LOOPBACK_FOR[host] ?? host;
+  return `http://${isIPv6(reachable) ? `[${reachable}]` : reachable}:${
+    app.server.address().port
+  }`;
+};
+
+const startServer = async (settings, log) => {
+  const db = await openDatabase(settings);
+  const {app, context} = await createApp({db, clock: Date, log, settings});
+  const url = await listen(app, settings);
+  context.publicUrl ??= url;
+
+  const stops = [
+    repeat('The cycle engine', SECOND / 2, log, context.ticker.tick),
+    repeat('Pruning', MINUTE, log, signal => sweep(context, signal)),
+  ];
+  if (settings.localProbe) {
+    const token = await claimLocalLocation(context);
+    stops.push(
+      startLocalProbe({serverUrl: url, token, dataDir: settings.dataDir}, log),
+    );
+  }
+
+  const stop = async () => {
+    await Promise.all(stops.map(stopOne => stopOne()));
+    // A client that never finishes its request must not hold up a shutdown.
+    setTimeout(() => app.server.closeAllConnections(), CLOSE_WITHIN_MS).unref();
+    await app.close();
+    await db.destroy();
+  };
+  return {url, context, stop};
+};
+
+module.exports = {startServer};

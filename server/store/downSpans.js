@@ -1,0 +1,35 @@
+// Of two spans with the same start, the later one stands.
+const saveDownSpans = async (trx, monitorId, spans) => {
+  for (const [from, to] of new Map(spans.map(span => [span.from, span.to]))) {
+    await trx
+      .insertInto('down_spans')
+      .values({monitorId, from, to})
+      .onConflict(conflict =>
+        conflict.columns(['monitorId', 'from']).doUpdateSet({to}),
+      )
+      .execute();
+  }
+};
+
+// Gives the spans cut to the window, oldest first.
+const listDownSpans = async (db, monitorId, window) => {
+  const spans = await db
+    .selectFrom('down_spans')
+    .select(['from', 'to'])
+    .where('monitorId', '=', monitorId)
+    .where('from', '<=', window.to)
+    .where('to', '>', window.from)
+    .orderBy('from')
+    .execute();
+  return spans
+    .map(({from, to}) => ({
+      from: Math.max(from, window.from),
+      to: Math.min(to, window.to),
+    }))
+    .filter(({from, to}) => to > from);
+};
+
+const deleteDownSpansBefore = (db, time) =>
+  db.deleteFrom('down_spans').where('to', '<', time).execute();
+
+module.exports = {deleteDownSpansBefore, listDownSpans, saveDownSpans};

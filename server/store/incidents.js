@@ -1,0 +1,107 @@
+const {PAGE_SIZE} = require('../../rules/limits');
+
+const UNRESOLVED = ['open', 'acknowledged'];
+
+const fromRow = row => row && {...row, failing: JSON.parse(row.failing)};
+const toRow = value => ({...value, failing: JSON.stringify(value.failing)});
+
+const listUnresolved = async (db, monitorIds) =>
+  (
+    await db
+      .selectFrom('incidents')
+      .selectAll()
+      .where('monitorId', 'in', monitorIds)
+      .where('resolvedAt', 'is', null)
+      .execute()
+  ).map(fromRow);
+
+const listTroubledMonitorIds = async (db, accountId) =>
+  (
+    await db
+      .selectFrom('incidents')
+      .select('monitorId')
+      .where('accountId', '=', accountId)
+      .where('state', 'in', UNRESOLVED)
+      .execute()
+  ).map(row => row.monitorId);
+
+const insertIncident = async (trx, incident) =>
+  fromRow(
+    await trx
+      .insertInto('incidents')
+      .values(toRow(incident))
+      .returningAll()
+      .executeTakeFirstOrThrow(),
+  );
+
+const updateIncident = (trx, {id, ...incident}) =>
+  trx
+    .updateTable('incidents')
+    .set(toRow(incident))
+    .where('id', '=', id)
+    .execute();
+
+const insertEvent = (trx, event) =>
+  trx.insertInto('incident_events').values(toRow(event)).execute();
+
+const listEvents = async (db, incidentId) =>
+  (
+    await db
+      .selectFrom('incident_events')
+      .selectAll()
+      .where('incidentId', '=', incidentId)
+      .orderBy('id')
+      .execute()
+  ).map(fromRow);
+
+const incidentsOf = (db, accountId) =>
+  db
+    .selectFrom('incidents')
+    .innerJoin('monitors', 'monitors.id', 'monitorId')
+    .selectAll('incidents')
+    .select('monitors.name as monitorName')
+    .where('incidents.accountId', '=', accountId);
+
+const findIncident = async (db, accountId, id) =>
+  fromRow(
+    await incidentsOf(db, accountId)
+      .where('incidents.id', '=', id)
+      .executeTakeFirst(),
+  );
+
+// One page: unresolved incidents and then resolved ones, each newest first.
+const listIncidents = async (db, accountId, {state, monitorId, before}) => {
+  const groups = {
+    all: [UNRESOLVED, ['resolved']],
+    unresolved: [UNRESOLVED],
+  }[state ?? 'all'] ?? [[state]];
+  const cursor = before && (await findIncident(db, accountId, before));
+  if (groups.length > 1 && cursor?.state === 'resolved') {
+    groups.shift();
+  }
+  const page = [];
+  for (const states of groups) {
+    const rows = await incidentsOf(db, accountId)
+      .where('state', 'in', states)
+      .$if(monitorId !== undefined, q => q.where('monitorId', '=', monitorId))
+      .$if(before !== undefined && states === groups[0], q =>
+        q.where('incidents.id', '<', before),
+      )
+      .orderBy('incidents.id', 'desc')
+      .limit(PAGE_SIZE - page.length)
+      .execute();
+    page.push(...rows.map(fromRow));
+  }
+  return page;
+};
+
+module.exports = {
+  findIncident,
+  insertEvent,
+  insertIncident,
+  listEvents,
+  listIncidents,
+  listTroubledMonitorIds,
+  listUnresolved,
+  updateIncident,
+};

@@ -1,0 +1,78 @@
+const {INBOUND_LOCATION} = require('../../rules/monitorTypes');
+const {locking} = require('./dialects');
+
+// Reports come from no probe, so their location has no row.
+const INBOUND = {id: 0, code: INBOUND_LOCATION};
+
+const liveLocations = db =>
+  db.selectFrom('locations').selectAll().where('removed', '=', 0).orderBy('id');
+
+const listLocations = db => liveLocations(db).execute();
+
+// Has changes to monitors and locations take turns. Lock these before any monitor.
+const lockLocations = trx => locking(trx, liveLocations(trx)).execute();
+
+const findLocation = (db, where) =>
+  liveLocations(db)
+    .where(eb => eb.and(where))
+    .executeTakeFirst();
+
+// Removed locations included: history still refers to them.
+const locationCodesById = async db => {
+  const rows = await db
+    .selectFrom('locations')
+    .select(['id', 'code'])
+    .execute();
+  return new Map([INBOUND, ...rows].map(({id, code}) => [id, code]));
+};
+
+// A removed location's code can be taken again, and gets its history back. Gives undefined if it is in use.
+const insertLocation = (db, location) =>
+  db
+    .insertInto('locations')
+    .values(location)
+    .onConflict(conflict =>
+      conflict
+        .column('code')
+        .doUpdateSet({...location, removed: 0, lastSeenAt: null})
+        .where('locations.removed', '=', 1),
+    )
+    .returningAll()
+    .executeTakeFirst();
+
+const updateLocation = (db, id, changes) =>
+  db.updateTable('locations').set(changes).where('id', '=', id).execute();
+
+// Probes fetch their monitors again when their location's version changes.
+const bumpVersions = (db, codes) =>
+  db
+    .updateTable('locations')
+    .set(eb => ({version: eb('version', '+', 1)}))
+    .where('code', 'in', codes)
+    .execute();
+
+// One {accountId, total, active} for each account that has monitors at the location.
+const countMonitorsAt = (db, locationId) =>
+  db
+    .selectFrom('monitor_locations')
+    .innerJoin('monitors', 'monitors.id', 'monitorId')
+    .select(eb => [
+      'accountId',
+      eb.fn.countAll().as('total'),
+      eb.fn.countAll().filterWhere('paused', '=', 0).as('active'),
+    ])
+    .where('locationId', '=', locationId)
+    .groupBy('accountId')
+    .execute();
+
+module.exports = {
+  INBOUND,
+  bumpVersions,
+  countMonitorsAt,
+  findLocation,
+  insertLocation,
+  listLocations,
+  locationCodesById,
+  lockLocations,
+  updateLocation,
+};

@@ -1,0 +1,132 @@
+// A monitor is its settings, which users change, and its `state`, which the engine changes.
+const {locking} = require('./dialects');
+
+const monitorFromRow = row => {
+  row.locations = JSON.parse(row.locations);
+  row.paused = row.paused === 1;
+  row.state = JSON.parse(row.state);
+  return row;
+};
+
+const settingsToRow = ({state, wakeAt, ...monitor}) => ({
+  ...monitor,
+  locations: JSON.stringify(monitor.locations),
+  paused: Number(monitor.paused),
+});
+
+const withStates = db =>
+  db
+    .selectFrom('monitors')
+    .innerJoin('monitor_states', 'monitor_states.monitorId', 'monitors.id')
+    .selectAll('monitors')
+    .select('state')
+    .orderBy('monitors.id');
+
+const run = async query => (await query.execute()).map(monitorFromRow);
+
+const listMonitors = (db, where) =>
+  run(withStates(db).where(eb => eb.and(where)));
+
+const findMonitor = async (db, where) => (await listMonitors(db, where))[0];
+
+const listActiveMonitorsAt = (db, locationId) =>
+  run(
+    withStates(db)
+      .innerJoin('monitor_locations as at', 'at.monitorId', 'monitors.id')
+      .where('at.locationId', '=', locationId)
+      .where('paused', '=', 0),
+  );
+
+// Locks in id order, so that processes sharing a database cannot deadlock.
+const lockMonitors = (trx, ids) =>
+  run(locking(trx, withStates(trx).where('monitors.id', 'in', ids)));
+
+const countMonitors = async (db, accountId) =>
+  (
+    await db
+      .selectFrom('monitors')
+      .select(eb => eb.fn.countAll().as('count'))
+      .where('accountId', '=', accountId)
+      .executeTakeFirstOrThrow()
+  ).count;
+
+const saveStates = (trx, monitors) =>
+  trx
+    .insertInto('monitor_states')
+    .values(
+      monitors.map(({id, wakeAt = null, state}) => ({
+        monitorId: id,
+        wakeAt,
+        state: JSON.stringify(state),
+      })),
+    )
+    .onConflict(conflict =>
+      conflict.column('monitorId').doUpdateSet(eb => ({
+        wakeAt: eb.ref('excluded.wakeAt'),
+        state: eb.ref('excluded.state'),
+      })),
+    )
+    .execute();
+
+const placeAtLocations = async (trx, {id, locations}) => {
+  await trx
+    .deleteFrom('monitor_locations')
+    .where('monitorId', '=', id)
+    .execute();
+  await trx
+    .insertInto('monitor_locations')
+    .columns(['locationId', 'monitorId'])
+    .expression(
+      trx
+        .selectFrom('locations')
+        .select(eb => ['id', eb.lit(id).as('monitorId')])
+        .where('code', 'in', locations),
+    )
+    .execute();
+};
+
+const insertMonitor = async (trx, monitor) => {
+  const {id} = await trx
+    .insertInto('monitors')
+    .values(settingsToRow(monitor))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const saved = {...monitor, id};
+  await saveStates(trx, [saved]);
+  await placeAtLocations(trx, saved);
+  return saved;
+};
+
+const updateSettings = async (trx, monitor) => {
+  const {id, ...row} = settingsToRow(monitor);
+  await trx.updateTable('monitors').set(row).where('id', '=', id).execute();
+  await placeAtLocations(trx, monitor);
+};
+
+// Its history is too big to delete here, and is left for the sweeper.
+const deleteMonitor = async (trx, id) => {
+  await trx.deleteFrom('monitors').where('id', '=', id).execute();
+  await trx.insertInto('deleted_monitors').values({id}).execute();
+};
+
+const listIdsDueBy = async (db, time) =>
+  (
+    await db
+      .selectFrom('monitor_states')
+      .select('monitorId')
+      .where('wakeAt', '<=', time)
+      .execute()
+  ).map(row => row.monitorId);
+
+module.exports = {
+  countMonitors,
+  deleteMonitor,
+  findMonitor,
+  insertMonitor,
+  listActiveMonitorsAt,
+  listIdsDueBy,
+  listMonitors,
+  lockMonitors,
+  saveStates,
+  updateSettings,
+};

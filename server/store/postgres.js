@@ -1,0 +1,21 @@
+const {PostgresDialect} = require('kysely');
+const pg = require('pg');
+
+// Every bigint here is a time or a count, well inside a JavaScript number.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+const postgresDialect = connectionString => {
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 10000,
+    // A frozen process must not keep its monitors locked.
+    idle_in_transaction_session_timeout: 30000,
+  });
+  // A lost connection fails the query that meets it, which is where it gets reported.
+  pool.on('error', () => {});
+  pool.on('connect', client => client.on('error', () => {}));
+  return new PostgresDialect({pool});
+};
+
+module.exports = {postgresDialect};

@@ -1,0 +1,86 @@
+const {addResult, emptyTally} = require('../../rules/figures');
+const {ROLLUPS, slotOf, slotsOf} = require('./slots');
+
+// Stored as a list, since field names would be half of every row.
+const packTally = ({okCount, totalCount, times, bins, metrics}) =>
+  JSON.stringify([
+    okCount,
+    totalCount,
+    times.count,
+    times.sum,
+    times.max,
+    bins,
+    ...(metrics ? [metrics] : []),
+  ]);
+
+const unpackTally = text => {
+  const [okCount, totalCount, count, sum, max, bins, metrics = null] =
+    JSON.parse(text);
+  return {okCount, totalCount, times: {count, sum, max}, bins, metrics};
+};
+
+const keyOf = row => `${row.slot} ${row.monitorId} ${row.locationId}`;
+
+const rollUpInto = async (trx, history, results) => {
+  const touched = new Map();
+  for (const result of results) {
+    const {monitorId, locationId, checkedAt} = result;
+    const key = {slot: slotOf(history, checkedAt), monitorId, locationId};
+    if (!touched.has(keyOf(key))) {
+      touched.set(keyOf(key), {key, added: []});
+    }
+    touched.get(keyOf(key)).added.push(result);
+  }
+  const buckets = [...touched.values()];
+  const distinct = column => [...new Set(buckets.map(({key}) => key[column]))];
+  const stored = await trx
+    .selectFrom(history.table)
+    .selectAll()
+    .where('slot', 'in', distinct('slot'))
+    .where('monitorId', 'in', distinct('monitorId'))
+    .where('locationId', 'in', distinct('locationId'))
+    .execute();
+  const tallies = new Map(stored.map(row => [keyOf(row), row.tally]));
+  const rows = buckets.map(({key, added}) => {
+    const tally = tallies.get(keyOf(key));
+    const before = tally ? unpackTally(tally) : emptyTally();
+    return {...key, tally: packTally(added.reduce(addResult, before))};
+  });
+  await trx
+    .insertInto(history.table)
+    .values(rows)
+    .onConflict(conflict =>
+      conflict
+        .columns(['slot', 'monitorId', 'locationId'])
+        .doUpdateSet(eb => ({tally: eb.ref('excluded.tally')})),
+    )
+    .execute();
+};
+
+// The results' monitors must be locked.
+const rollUp = async (trx, results) => {
+  for (const history of Object.values(ROLLUPS)) {
+    await rollUpInto(trx, history, results);
+  }
+};
+
+// Gives tallies with their `bucketStart` and `locationId`, oldest first.
+const listRollups = async (db, monitorId, bucketSize, window) => {
+  const history = ROLLUPS[bucketSize];
+  const rows = await db
+    .selectFrom(history.table)
+    .select(['slot', 'locationId', 'tally'])
+    .where('slot', 'in', slotsOf(history, window))
+    .where('monitorId', '=', monitorId)
+    .orderBy('slot')
+    .orderBy('locationId')
+    .execute();
+  return rows.map(({slot, locationId, tally}) =>
+    Object.assign(unpackTally(tally), {
+      bucketStart: slot * history.slotMs,
+      locationId,
+    }),
+  );
+};
+
+module.exports = {listRollups, rollUp};

@@ -1,0 +1,77 @@
+const {mkdirSync} = require('node:fs');
+const path = require('node:path');
+const Database = require('better-sqlite3');
+const {SqliteAdapter, SqliteDialect} = require('kysely');
+
+const MAX_CACHED_STATEMENTS = 400;
+const MAX_CACHED_SQL_LENGTH = 4000;
+
+// Kysely would otherwise leave a failed migration half applied.
+class TransactionalAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+class TransactionalDialect extends SqliteDialect {
+  createAdapter() {
+    return new TransactionalAdapter();
+  }
+}
+
+const openFile = file => {
+  if (file !== ':memory:') {
+    mkdirSync(path.dirname(file), {recursive: true, mode: 0o700});
+  }
+  const database = new Database(file);
+  database.pragma('journal_mode = WAL');
+  // An acknowledged result must survive a power cut.
+  database.pragma('synchronous = FULL');
+  // Rarer checkpoints copy each busy page fewer times.
+  database.pragma('wal_autocheckpoint = 4000');
+  return database;
+};
+
+const sqliteDialect = file => {
+  const database = openFile(file);
+  const statements = new Map();
+
+  const prepareOnce = sql => {
+    if (sql.length > MAX_CACHED_SQL_LENGTH) {
+      return database.prepare(sql);
+    }
+    if (!statements.has(sql)) {
+      if (statements.size >= MAX_CACHED_STATEMENTS) {
+        statements.clear();
+      }
+      statements.set(sql, database.prepare(sql));
+    }
+    return statements.get(sql);
+  };
+
+  const prepare = sql => {
+    // Taking the write lock first makes us wait for another process rather than fail midway.
+    if (sql === 'begin') {
+      return prepareOnce('begin immediate');
+    }
+    // SQLite rolls back by itself on a full disk; a second rollback's error would hide that one.
+    const needless = sql === 'rollback' && !database.inTransaction;
+    return prepareOnce(needless ? 'select 1' : sql);
+  };
+
+  return new TransactionalDialect({
+    database: {prepare, close: () => database.close()},
+  });
+};
+
+// One read transaction, so the copy is consistent and finishes however busy the server is.
+const copySqlite = (file, destination) => {
+  const database = new Database(file, {readonly: true, fileMustExist: true});
+  try {
+    database.prepare('vacuum into ?').run(destination);
+  } finally {
+    database.close();
+  }
+};
+
+module.exports = {copySqlite, sqliteDialect};

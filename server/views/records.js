@@ -1,0 +1,86 @@
+// The smaller records as the API gives them.
+const {toIso} = require('../../rules/time');
+const {groupByError} = require('../../rules/wording');
+const {isSilent} = require('../locations');
+
+const idOf = id => (id === null ? null : String(id));
+
+const userView = user => ({
+  id: idOf(user.id),
+  accountId: idOf(user.accountId),
+  email: user.email,
+  role: user.role,
+  name: user.name,
+  timeZone: user.timeZone,
+  pushEnabled: user.pushEnabled,
+  quietStart: user.quietStart,
+  quietEnd: user.quietEnd,
+  notifyCritical: user.notifyCritical,
+  notifyWarning: user.notifyWarning,
+  createdAt: toIso(user.createdAt),
+});
+
+const deviceView = device => ({
+  id: idOf(device.id),
+  userId: idOf(device.userId),
+  pushHandle: device.pushHandle,
+  platform: device.platform,
+  lastSeenAt: toIso(device.lastSeenAt),
+});
+
+const locationView = (location, now) => ({
+  code: location.code,
+  name: location.name,
+  region: location.region,
+  lastSeenAt: toIso(location.lastSeenAt),
+  silent: isSilent(location, now),
+});
+
+const failureFields = failing => ({
+  failingLocations: failing.map(({location}) => location),
+  error: groupByError(failing)[0]?.error ?? null,
+  failures: failing,
+});
+
+const incidentView = incident => ({
+  id: idOf(incident.id),
+  monitorId: idOf(incident.monitorId),
+  monitorName: incident.monitorName,
+  state: incident.state,
+  severity: incident.severity,
+  startedAt: toIso(incident.startedAt),
+  ackBy: idOf(incident.ackBy),
+  ackByName: incident.ackByName,
+  ackAt: toIso(incident.ackAt),
+  resolvedAt: toIso(incident.resolvedAt),
+  ...failureFields(incident.failing),
+  note: incident.note,
+});
+
+const eventView = ({at, event, severity, byName, note, failing}) => ({
+  at: toIso(at),
+  event,
+  severity,
+  byName,
+  note,
+  ...failureFields(failing),
+});
+
+const alertView = alert => ({
+  id: idOf(alert.id),
+  userId: idOf(alert.userId),
+  incidentId: idOf(alert.incidentId),
+  title: alert.title,
+  body: alert.body,
+  sentAt: toIso(alert.sentAt),
+  read: alert.read === 1,
+});
+
+module.exports = {
+  alertView,
+  deviceView,
+  eventView,
+  incidentView,
+  locationView,
+  userView,
+};
