@@ -1,0 +1,62 @@
+const {writeFileSync} = require('node:fs');
+const https = require('node:https');
+const path = require('node:path');
+const {DAY} = require('../../rules/time');
+const {issue} = require('../support/certificates');
+const {checkInProcess} = require('../support/checkOnce');
+const {tempDir} = require('../support/cleanUp');
+const {listen, startSite} = require('../support/loopback');
+
+const host = 'localhost';
+const authority = issue({name: 'Private CA'});
+
+const serve = async (credentials, handler = (_, response) => response.end()) =>
+  `https://${host}:${
+    (await listen(https.createServer(credentials, handler))).port
+  }/`;
+
+const checkTrustingAuthority = targets => {
+  const file = path.join(tempDir(), 'ca.pem');
+  writeFileSync(file, authority.cert);
+  return checkInProcess(
+    targets.map(target => ({type: 'http', target})),
+    {NODE_EXTRA_CA_CERTS: file},
+  );
+};
+
+test('a private authority works, and the soonest expiry along the redirects is kept', async () => {
+  const location = await serve(issue({host, issuer: authority}));
+  const first = await serve(
+    issue({host, issuer: authority, daysLeft: 2}),
+    (_, response) => response.writeHead(302, {location}).end(),
+  );
+  const [result] = await checkTrustingAuthority([first]);
+  expect(result).toMatchObject({
+    ok: true,
+    timings: {tlsMs: expect.any(Number)},
+  });
+  expect(
+    Math.round((Date.parse(result.certExpiresAt) - Date.now()) / DAY),
+  ).toBe(2);
+});
+
+test('each certificate fault has its own message', async () => {
+  const intermediate = issue({name: 'Intermediate', issuer: authority});
+  const cases = {
+    'Certificate has expired': await serve(
+      issue({host, issuer: authority, daysLeft: -1}),
+    ),
+    'Certificate is self-signed': await serve(issue({host})),
+    'Certificate is for another name': await serve(
+      issue({host: 'other.test', issuer: authority}),
+    ),
+    'Certificate chain is incomplete or its issuer is unknown': await serve(
+      issue({host, issuer: intermediate}),
+    ),
+    'The server does not speak TLS on this port': (
+      await startSite()
+    ).url.replace('http', 'https'),
+  };
+  const results = await checkTrustingAuthority(Object.values(cases));
+  expect(results.map(({error}) => error)).toEqual(Object.keys(cases));
+});

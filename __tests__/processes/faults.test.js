@@ -1,0 +1,156 @@
+// `npm run faults` runs these at full length.
+const {execFileSync} = require('node:child_process');
+const path = require('node:path');
+const Database = require('better-sqlite3');
+const {tempDir} = require('../support/cleanUp');
+const {startIngestLoad} = require('../support/ingestLoad');
+const {eventually, startSite} = require('../support/loopback');
+const {describeWith} = require('../support/needs');
+const {tempPostgres} = require('../support/postgres');
+const {runCli, startServe} = require('../support/processes');
+
+const KILLS = Number(process.env.KILLS ?? 3);
+const LONG_MS = 120000 + KILLS * 10000;
+const OWNER = 'owner@example.com';
+
+const startLoaded = async () => {
+  const server = await startServe({LOCAL_PROBE: 'off'});
+  const owner = await server.signIn(OWNER);
+  return {server, owner, load: await startIngestLoad([server], owner)};
+};
+
+const killRepeatedly = async (server, load) => {
+  for (let kills = 0; kills < KILLS; kills++) {
+    await load.progress();
+    await server.process.stop('SIGKILL');
+    await server.start();
+  }
+};
+
+const report = totals =>
+  process.env.KILLS && process.stdout.write(`${JSON.stringify(totals)}\n`);
+
+test(
+  `kill -9, ${KILLS} times during ingest, loses and doubles nothing`,
+  async () => {
+    const {server, owner, load} = await startLoaded();
+    await killRepeatedly(server, load);
+    const totals = await load.audit(owner);
+    expect(totals.retries).toBeGreaterThanOrEqual(KILLS);
+    report(totals);
+  },
+  LONG_MS,
+);
+
+describeWith('PostgreSQL', 'two processes on one database', () => {
+  test(
+    'count, judge and alert once while one of them is killed',
+    async () => {
+      const env = {DATABASE_URL: await tempPostgres(), LOCAL_PROBE: 'off'};
+      const [survivor, victim] = await Promise.all([
+        startServe(env),
+        startServe(env),
+      ]);
+      const owner = await survivor.signIn(OWNER);
+      const load = await startIngestLoad([survivor, victim], owner);
+      await killRepeatedly(victim, load);
+      await victim.process.stop('SIGKILL');
+      await load.progress();
+      report(await load.audit(owner));
+      expect(survivor.process.output).not.toContain('failed');
+    },
+    LONG_MS,
+  );
+});
+
+test('a backup taken under load restores whole', async () => {
+  const {server, owner, load} = await startLoaded();
+  await load.progress();
+  const acknowledged = load.cycles;
+  const DATA_DIR = tempDir();
+  const file = path.join(DATA_DIR, 'infra-monitor.db');
+  expect((await runCli(['backup', file], server.env)).code).toBe(0);
+  expect((await runCli(['backup', file], server.env)).stderr).toContain(
+    'exists already',
+  );
+  await load.audit(owner);
+
+  const copy = new Database(file, {readonly: true});
+  expect(copy.pragma('integrity_check', {simple: true})).toBe('ok');
+  const raw = copy
+    .prepare('select count(*) from results where "monitorId" = 1')
+    .pluck()
+    .get();
+  copy.close();
+  const restored = await startServe({DATA_DIR, LOCAL_PROBE: 'off'});
+  const {body} = await restored.request(
+    'GET',
+    '/monitors/1/results?range=90d',
+    {token: owner.session.accessToken},
+  );
+  expect(body.totalCount).toBe(raw);
+  expect(raw).toBeGreaterThanOrEqual(2 * acknowledged);
+});
+
+describeWith('prlimit', 'a disk that refuses writes', () => {
+  test('is named in the log and fails /health, and nothing is lost once it is back', async () => {
+    const {server, owner, load} = await startLoaded();
+    const limitFileSize = bytes =>
+      execFileSync('prlimit', [
+        `--pid=${server.process.pid}`,
+        `--fsize=${bytes}:`,
+      ]);
+    const expectHealth = status =>
+      eventually(
+        async () =>
+          expect((await server.request('GET', '/health')).status).toBe(status),
+        40000,
+      );
+    await load.progress();
+    limitFileSize(0);
+    await server.process.waitFor(
+      /POST \/probe\/results failed: disk I\/O error/,
+    );
+    await expectHealth(503);
+    limitFileSize('unlimited');
+    await expectHealth(200);
+    await load.audit(owner);
+    expect(server.process.output).toContain('The cycle engine works again');
+  }, 120000);
+});
+
+test("results from while the server was away arrive afterwards, across the probe's restart too", async () => {
+  const server = await startServe({LOCAL_PROBE: 'off'});
+  const owner = await server.signIn(OWNER);
+  const [token, dataDir] = [await server.addLocation('fra'), tempDir()];
+  const probe = server.startProbe(token, dataDir);
+  const held = [];
+  const site = await startSite((_, response) => held.push(response));
+  const {id} = await owner.post('/monitors', {
+    name: 'A',
+    type: 'http',
+    target: site.url,
+    locations: ['fra'],
+    timeoutMs: 30000,
+    intervalSec: 3600,
+  });
+  await eventually(() => expect(held).toHaveLength(1));
+
+  await server.process.stop();
+  const stoppedAt = new Date().toISOString();
+  held[0].end();
+  await probe.waitFor(
+    /Delivering results failed, and will be retried: connect ECONNREFUSED/,
+  );
+  await probe.stop('SIGKILL');
+  server.startProbe(token, dataDir);
+  await server.start();
+
+  await eventually(async () => {
+    const {results} = await owner.get(`/monitors/${id}/results?range=1h`);
+    expect(
+      results.filter(result => result.ok && result.checkedAt < stoppedAt),
+    ).toHaveLength(1);
+  });
+  expect(await owner.get('/incidents')).toEqual([]);
+});
