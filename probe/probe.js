@@ -17,6 +17,7 @@ const refetchPauseMs = monitors => 100 + monitors.length / 4;
 const startProbe = ({serverUrl, token, dataDir}, log) => {
   const scheduler = createScheduler();
   let version = '';
+  let location;
   let outbox;
   let timer;
   // The server's clock, carried on by ours. This host's own date plays no part.
@@ -30,7 +31,7 @@ const startProbe = ({serverUrl, token, dataDir}, log) => {
       startAt: monitor.startAt,
       cycleAt: toIso(cycleAt),
       checkedAt,
-      ...(await runCheck(monitor)),
+      ...(await runCheck({...monitor, location})),
     });
   };
 
@@ -58,9 +59,10 @@ const startProbe = ({serverUrl, token, dataDir}, log) => {
         throw error;
       });
       clockOffset = fromIso(answer.serverTime) - performance.now();
+      location = answer.location;
       outbox ??= startOutbox(
         deliver,
-        openSpool(path.join(dataDir, `probe-${answer.location}.db`)),
+        openSpool(path.join(dataDir, `probe-${location}.db`)),
         log,
       );
       version = answer.version;

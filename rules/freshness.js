@@ -29,14 +29,18 @@ const isStaleSince = (monitor, checkedAt, now, reportDueAt = null) =>
 const waitsForFirstReport = (type, status) =>
   status === 'pending' && reportsToUs(type);
 
-// Takes a Monitor as the API gives it. An old answer is stale whatever it says, hence `fetchedAt`.
+// An answer this old is stale whatever it says.
+const isOutdated = (monitor, now, fetchedAt) =>
+  now - fetchedAt > nextResultWithinMs(monitor);
+
+// Takes a Monitor as the API gave it at `fetchedAt`.
 const isStale = (monitor, now, fetchedAt = now) => {
   const {status, type, lastCheckedAt, statusSince, reportDueAt} = monitor;
   if (status === 'paused' || waitsForFirstReport(type, status)) {
     return false;
   }
   return (
-    now - fetchedAt > nextResultWithinMs(monitor) ||
+    isOutdated(monitor, now, fetchedAt) ||
     isStaleSince(
       monitor,
       fromIso(lastCheckedAt ?? statusSince),
@@ -53,6 +57,7 @@ const shownStatus = (status, stale) =>
 module.exports = {
   STATUS_ORDER,
   freshForMs,
+  isOutdated,
   isStale,
   isStaleSince,
   reportGraceMs,

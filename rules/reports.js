@@ -40,6 +40,7 @@ const checkReport = (type, body) => checkFields(REPORT_FIELDS[type], body);
 // `dueAt` is a heartbeat's or agent's deadline, or when new visits are next summed up.
 const freshReports = () => ({
   dueAt: null,
+  heardAt: null,
   recordedAt: null,
   failing: null,
   busyRun: 0,
@@ -91,6 +92,7 @@ const takeVisit = (monitor, reports, {lcpMs}, now) => {
 
 // Gives the monitor's newest `result`, if there is one, and whether to `record` it in the history.
 const takeReport = (monitor, reports, values, now) => {
+  reports.heardAt = now;
   if (monitor.type === 'rum') {
     return takeVisit(monitor, reports, values, now);
   }

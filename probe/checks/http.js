@@ -12,11 +12,14 @@ const {startStopwatch} = require('../net/stopwatch');
 const REDIRECTS = [301, 302, 303, 307, 308];
 
 const BASE_HEADERS = {
-  'User-Agent': `Mozilla/5.0 (compatible; InfraMonitor/${version})`,
   Accept: 'text/html,application/json;q=0.9,*/*;q=0.8',
   'Accept-Encoding': ACCEPT_ENCODING,
   Connection: 'close',
 };
+
+// Names the location, so that a site's logs show where each check came from.
+const userAgentAt = location =>
+  `Mozilla/5.0 (compatible; InfraMonitor/${version}; ${location})`;
 
 const hasLogin = url => Boolean(url.username || url.password);
 
@@ -52,8 +55,8 @@ const open = async (url, deadline, stopwatch, facts) => {
   return socket;
 };
 
-const redirectTarget = (location, from) => {
-  const url = URL.parse(Buffer.from(location, 'latin1').toString(), from.href);
+const redirectTarget = (header, from) => {
+  const url = URL.parse(Buffer.from(header, 'latin1').toString(), from.href);
   if (!['http:', 'https:'].includes(url?.protocol)) {
     throw new CheckFailure(
       'Redirected to something other than an HTTP address',
@@ -62,7 +65,12 @@ const redirectTarget = (location, from) => {
   return url;
 };
 
-module.exports = async (target, {expectedStatus, keyword}, deadline, facts) => {
+module.exports = async (
+  target,
+  {expectedStatus, keyword, location},
+  deadline,
+  facts,
+) => {
   const stopwatch = startStopwatch(facts);
   const follows = !(expectedStatus >= 300 && expectedStatus < 400);
   const redirects = ({status, headers}) =>
@@ -82,7 +90,10 @@ module.exports = async (target, {expectedStatus, keyword}, deadline, facts) => {
     const socket = await open(url, deadline, stopwatch, facts);
     const request = {
       path: url.pathname + url.search,
-      headers: headersFor(url, first, jar),
+      headers: {
+        ...headersFor(url, first, jar),
+        'User-Agent': userAgentAt(location),
+      },
       keyword,
       wantsBody,
     };

@@ -5,7 +5,7 @@ const {Refusal, found} = require('../errors');
 const {addMonitor, changeMonitor, removeMonitor} = require('../monitors');
 const {listLocations} = require('../store/locations');
 const {findMonitor, listMonitors} = require('../store/monitors');
-const {historyView} = require('../views/history');
+const {historyView, latestViews} = require('../views/history');
 const {monitorViews} = require('../views/monitors');
 const {locationView} = require('../views/records');
 const {allow} = require('./access');
@@ -29,8 +29,10 @@ module.exports = (app, context) => {
     return found(await findMonitor(db, where), 'monitor');
   };
 
-  const viewOne = async (user, monitor) =>
-    (await monitorViews(context, user, [monitor]))[0];
+  const viewOne = async (user, monitor) => ({
+    ...(await monitorViews(context, user, [monitor]))[0],
+    latest: latestViews(monitor),
+  });
 
   app.get('/locations', allow('view'), async () =>
     (await listLocations(db)).map(location =>

@@ -26,6 +26,11 @@ const latestView = (monitorId, result) => ({
   certExpiresAt: toIso(result.certExpiresAt) ?? undefined,
 });
 
+const latestViews = ({id, locations, state}) =>
+  locations
+    .flatMap(code => state.latest.filter(({location}) => location === code))
+    .map(result => latestView(String(id), result));
+
 const rollupView = (monitorId, bucketSize, rollup) => ({
   monitorId,
   location: rollup.location,
@@ -53,7 +58,6 @@ const readRows = async (db, monitor, bucketSize, window) => {
 
 const historyView = async ({db, clock}, monitor, {range, to, view}) => {
   const now = clock.now();
-  const {latest} = monitor.state;
   const {bucketSize} = RANGES[range];
   const window = windowOf(range, to ?? now, now);
   const {rows, byLocation} = await readRows(db, monitor, bucketSize, window);
@@ -88,11 +92,9 @@ const historyView = async ({db, clock}, monitor, {range, to, view}) => {
       from: toIso(span.from),
       to: toIso(span.to),
     })),
-    latest: monitor.locations
-      .flatMap(code => latest.filter(({location}) => location === code))
-      .map(result => latestView(id, result)),
+    latest: latestViews(monitor),
     ...data(),
   };
 };
 
-module.exports = {historyView};
+module.exports = {historyView, latestViews};

@@ -75,6 +75,7 @@ const viewOf = (monitor, {now, edge, troubled, reportBase}) => {
         : undefined,
     goodCycles: troubled ? upRun : undefined,
     metrics: reports && (latest[0]?.metrics ?? {}),
+    lastReportAt: reports && toIso(reports.heardAt),
     reportDueAt,
     reportUrl: reports && reportBase && reportBase + monitor.reportToken,
   };

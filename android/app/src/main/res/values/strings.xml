@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">InfraMonitor</string>
+    <string name="app_name">Infra Monitor</string>
 </resources>

@@ -1,0 +1,197 @@
+// Every screen and state, in both themes and at each size. SCREENSHOTS=dir keeps a picture of each.
+const axe = require('axe-core');
+const {HOUR} = require('../../rules/time');
+const {
+  buttonOn,
+  chooseInSheet,
+  launchBrowser,
+  openPhone,
+  textOn,
+} = require('../support/browser');
+const {describeWith} = require('../support/needs');
+const {startShowcase} = require('../support/showcase');
+
+const DEVICES = [
+  {name: 'light', colorScheme: 'light'},
+  {name: 'dark', colorScheme: 'dark'},
+  {name: 'small', viewport: {width: 320, height: 568}},
+  {name: 'large-text', viewport: {width: 320, height: 844}, textPct: 200},
+  {name: 'tablet', viewport: {width: 1024, height: 768}, colorScheme: 'dark'},
+];
+
+// Runs in the page. A switch is left out: its label is part of its target.
+const findLayoutFaults = () => {
+  const shown = selector =>
+    [...document.querySelectorAll(selector)].filter(
+      node => node.checkVisibility() && !node.closest('[aria-hidden=true]'),
+    );
+  const small = shown(
+    'button, select, input:not([role=switch]), [role=tab], [role=radio], [role=checkbox]',
+  ).filter(node => {
+    const {width, height} = node.getBoundingClientRect();
+    return Math.min(width, height) < 43.5;
+  });
+  const cut = shown('[dir=auto], button, select').filter(
+    node =>
+      !node.closest('[role=radiogroup], [role=img]') &&
+      node.getBoundingClientRect().right > innerWidth + 1,
+  );
+  return [
+    ...small.map(node => `Too small: ${node.outerHTML.slice(0, 150)}`),
+    ...cut.map(node => `Cut off: ${node.textContent}`),
+  ];
+};
+
+const findAccessFaults = async page => {
+  await page.evaluate(axe.source);
+  const {violations} = await page.evaluate(() => window.axe.run());
+  return violations
+    .filter(({impact}) => ['serious', 'critical'].includes(impact))
+    .map(
+      ({id, nodes}) =>
+        `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`,
+    );
+};
+
+const chartShown = page =>
+  page.getByTestId('chart-line').first().waitFor({state: 'attached'});
+
+const answerList = (page, handler) => page.route('**/monitors', handler);
+
+// Each takes the page from the state before to its own.
+const statesFor = monitors => ({
+  loading: async page => {
+    await answerList(page, () => {});
+    await page.goto('/app/');
+    await page.getByLabel('Loading').waitFor();
+  },
+  failed: async page => {
+    await answerList(page, route => route.fulfill({status: 502}));
+    await page.reload();
+    await textOn(page, 'Could not load').waitFor();
+  },
+  empty: async page => {
+    await answerList(page, route =>
+      route.fulfill({json: [], headers: {'x-server-time': String(Date.now())}}),
+    );
+    await buttonOn(page, 'Retry').click();
+    await textOn(page, 'No monitors yet').waitFor();
+  },
+  dashboard: async page => {
+    await page.unrouteAll({behavior: 'ignoreErrors'});
+    await page.reload();
+    await textOn(page, 'Checkout API').waitFor();
+  },
+  sheet: async page => {
+    await buttonOn(page, /^Type:/).click();
+    await page.getByRole('dialog').getByText('Real-user').click({trial: true});
+  },
+  'no-match': async page => {
+    await page.getByRole('dialog').getByText('Real-user').click();
+    await textOn(page, 'No monitors match').waitFor();
+  },
+  offline: async page => {
+    await buttonOn(page, 'Clear filters').click();
+    await page.context().setOffline(true);
+    await page.getByRole('tab', {name: 'Alerts'}).click();
+    await page.getByRole('tab', {name: 'Dashboard'}).click();
+    await textOn(page, /^Offline. Last updated/).waitFor();
+  },
+  detail: async page => {
+    await page.context().setOffline(false);
+    await page.goto(`/app/monitors/${monitors.down.id}`);
+    await chartShown(page);
+  },
+  chart: async page => {
+    await page.getByTestId('location-row').last().click();
+    await page.getByTestId('chart-touch').tap({position: {x: 200, y: 40}});
+    await buttonOn(page, 'Earlier').scrollIntoViewIfNeeded();
+  },
+  wide: async page => {
+    await page.goto(`/app/monitors/${monitors.wide.id}`);
+    await chartShown(page);
+  },
+  'wide-chart': async page => {
+    await chooseInSheet(page, 'Range', '1 h');
+    await chartShown(page);
+    await buttonOn(page, 'Earlier').scrollIntoViewIfNeeded();
+  },
+  ...Object.fromEntries(
+    [
+      ['stale', `monitors/${monitors.stale.id}`, /peak/],
+      ['agent', `monitors/${monitors.agent.id}`, /^peak/],
+      ['pending', `monitors/${monitors.job.id}`, 'No results in this range'],
+      ['incidents', 'incidents', 'Checkout API'],
+      ['incident', 'incidents/1', 'Timeline'],
+      ['alerts', 'alerts', 'Unread'],
+      ['settings', 'settings', 'Quiet hours'],
+      ['team', 'team', 'Remove'],
+    ].map(([name, path, text]) => [
+      name,
+      async page => {
+        await page.goto(`/app/${path}`);
+        await textOn(page, text).first().waitFor();
+      },
+    ]),
+  ),
+  form: async page => {
+    await page.goto('/app/monitors/new');
+    await buttonOn(page, 'Save').click();
+    await textOn(page, 'Enter a name').waitFor();
+  },
+  'old-cache': async page => {
+    await page.route(
+      url => !url.pathname.startsWith('/app'),
+      () => {},
+    );
+    await page.clock.setFixedTime(Date.now() + 8 * HOUR);
+    await page.goto('/app/');
+    await textOn(page, /^Last updated/).waitFor();
+  },
+  'sign-in': async page => {
+    await page.getByRole('tab', {name: 'Settings'}).click();
+    await buttonOn(page, 'Sign out').click();
+    await buttonOn(page, 'Send code').click();
+    await textOn(page, 'Enter an e-mail address').waitFor();
+  },
+});
+
+describeWith('Chromium', 'every state', () => {
+  test.each(DEVICES)(
+    'fits, is big enough to tap and passes axe: $name',
+    async ({name, textPct, ...device}) => {
+      const {server, owner, monitors} = await startShowcase();
+      const page = await openPhone(await launchBrowser(), server.url, {
+        session: owner.session,
+        ...device,
+      });
+      if (textPct) {
+        await page.addInitScript(
+          pct =>
+            addEventListener(
+              'DOMContentLoaded',
+              () => (document.documentElement.style.fontSize = `${pct}%`),
+            ),
+          textPct,
+        );
+      }
+      const faults = [];
+      for (const [state, reach] of Object.entries(statesFor(monitors))) {
+        await reach(page);
+        await page.evaluate(() => document.fonts.ready);
+        if (process.env.SCREENSHOTS) {
+          await page.screenshot({
+            path: `${process.env.SCREENSHOTS}/${name}-${state}.png`,
+          });
+        }
+        const found = [
+          ...(await page.evaluate(findLayoutFaults)),
+          ...(await findAccessFaults(page)),
+        ];
+        faults.push(...found.map(fault => `${state}: ${fault}`));
+      }
+      expect([...faults, ...page.errors]).toEqual([]);
+    },
+    240000,
+  );
+});

@@ -1,0 +1,129 @@
+const {MINUTE} = require('../../rules/time');
+const {
+  buttonOn,
+  chooseInSheet,
+  dragFinger,
+  launchBrowser,
+  openPhone,
+  textOn,
+} = require('../support/browser');
+const {eventually} = require('../support/loopback');
+const {describeWith} = require('../support/needs');
+const {startShowcase} = require('../support/showcase');
+const {startTestServer} = require('../support/testServer');
+
+describeWith('Chromium', 'under a finger', () => {
+  let showcase;
+  let page;
+  beforeEach(async () => {
+    showcase = await startShowcase();
+    page = await openPhone(await launchBrowser(), showcase.server.url, {
+      session: showcase.owner.session,
+    });
+  });
+
+  test('the chart reads values on a sideways drag, and scrolls the page on an upward one', async () => {
+    await page.goto(`/app/monitors/${showcase.monitors.down.id}`);
+    await chooseInSheet(page, 'Range', '1 h');
+    await textOn(page, 'Every result').waitFor();
+    const area = page.getByTestId('chart-touch');
+    const box = await area.boundingBox();
+    const at = (share, dy = 60) => ({
+      x: box.x + box.width * share,
+      y: box.y + dy,
+    });
+    const readout = () => page.getByTestId('chart-readout').innerText();
+
+    await dragFinger(page, at(0.2), at(0.95, 66));
+    await eventually(async () =>
+      expect(await readout()).toMatch(/Frankfurt: HTTP 503.*Virginia: \d+ ms/s),
+    );
+    expect((await area.boundingBox()).y).toBe(box.y);
+
+    await dragFinger(page, at(0.5, 150), at(0.5, 0));
+    await eventually(async () =>
+      expect((await area.boundingBox()).y).toBeLessThan(box.y - 50),
+    );
+  });
+
+  test('pulling the Dashboard down refreshes it', async () => {
+    await page.goto('/app/');
+    await textOn(page, 'Checkout API').waitFor();
+    await showcase.owner.patch(`/monitors/${showcase.monitors.down.id}`, {
+      name: 'Till',
+    });
+    await dragFinger(page, {x: 200, y: 300}, {x: 200, y: 500});
+    expect(
+      await page
+        .getByTestId('monitor-row')
+        .filter({hasText: 'Till'})
+        .innerText({timeout: 10000}),
+    ).toContain('Down');
+  });
+
+  test("a refresh, and the browser's Back, keep the Dashboard's place", async () => {
+    await page.clock.install();
+    await page.goto('/app/');
+    const list = page.getByTestId('monitor-list');
+    await textOn(page, 'Site 9').scrollIntoViewIfNeeded();
+    const place = () => list.evaluate(node => node.scrollTop);
+    const before = await place();
+    expect(before).toBeGreaterThan(0);
+    const site = (await showcase.owner.get('/monitors')).find(
+      ({name}) => name === 'Site 9',
+    );
+    await showcase.owner.patch(`/monitors/${site.id}`, {name: 'Site 9b'});
+    await page.clock.fastForward(MINUTE);
+    await textOn(page, 'Site 9b').click();
+    await buttonOn(page, 'Edit').waitFor();
+    expect(page.url()).toBe(`${showcase.server.url}/app/monitors/${site.id}`);
+    await page.goBack();
+    await eventually(async () => expect(await place()).toBe(before));
+  });
+});
+
+describeWith('Chromium', 'across a clock change', () => {
+  test.each([
+    ['Europe/Copenhagen', 'Sun 02:30', 'Sun 02:30'],
+    ['Asia/Kolkata', 'Sun 06:00', 'Sun 07:00'],
+  ])(
+    'points in %s stay in order, with local labels',
+    async (timezoneId, first, second) => {
+      const now = Date.parse('2026-10-25T12:00:00Z');
+      const server = await startTestServer({now});
+      const monitor = await server.addMonitor({locations: ['fra']});
+      const times = ['00:30', '01:30'].map(time =>
+        Date.parse(`2026-10-25T${time}Z`),
+      );
+      await server.postResults(
+        'fra',
+        times.map((checkedAt, index) => ({
+          monitorId: monitor.id,
+          checkedAt,
+          responseMs: 100 + index,
+        })),
+      );
+      const origin = await server.app.listen({host: '127.0.0.1', port: 0});
+      const page = await openPhone(await launchBrowser(), origin, {
+        session: server.owner.session,
+        timezoneId,
+      });
+      await page.goto(`/app/monitors/${monitor.id}`);
+      const area = page.getByTestId('chart-touch');
+      const {width} = await area.boundingBox();
+      for (const [index, label] of [first, second].entries()) {
+        await area.tap({
+          position: {
+            x: width * (1 - (now - times[index]) / (1440 * MINUTE)),
+            y: 50,
+          },
+        });
+        await eventually(async () =>
+          expect(await page.getByTestId('chart-readout').innerText()).toMatch(
+            new RegExp(`^${label}.*${100 + index} ms`, 's'),
+          ),
+        );
+      }
+    },
+  );
+});

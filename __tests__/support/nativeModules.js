@@ -1,0 +1,16 @@
+// Each library's own mock of its native side.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-clipboard/clipboard', () =>
+  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
+);
+
+// The test renderer has no native view handles, which the bottom sheet points out each time it opens.
+const {warn} = console;
+console.warn = (message, ...rest) =>
+  /scrollable node handle/.test(message) || warn(message, ...rest);

@@ -1,0 +1,102 @@
+// A real server holding monitors in every state, with 20 locations, long names and generated history.
+const {HOUR, MINUTE, toIso} = require('../../rules/time');
+const {addLocation} = require('../../server/locations');
+const {readSettings} = require('../../server/settings');
+const {openDatabase} = require('../../server/store/database');
+const {LOCATION_NAMES, bodyIfOk, monitorInput} = require('./client');
+const {startServe} = require('./processes');
+
+const LONG_NAME =
+  'Customer-facing checkout and payment confirmation service, European region 🔥 <b>';
+const THREE = Object.keys(LOCATION_NAMES);
+const TWENTY = [
+  ...THREE,
+  ...Array.from({length: 17}, (_, index) => `edge-${index + 1}`),
+];
+
+const startShowcase = async () => {
+  const server = await startServe({LOCAL_PROBE: 'off'});
+  const owner = await server.signIn('owner@example.com');
+  const db = await openDatabase(readSettings(server.env));
+  const tokens = {};
+  for (const code of TWENTY) {
+    tokens[code] = await addLocation(
+      {db, clock: Date},
+      {code, name: LOCATION_NAMES[code] ?? code, region: 'Test'},
+    );
+  }
+  await db.destroy();
+  const now = Date.now();
+
+  // Three hours of cycles that end `agoMs` before now. Locations in `failing` fail for the last 12.
+  const add = async (fields, {failing = [], agoMs = 0} = {}) => {
+    const monitor = await owner.post('/monitors', monitorInput(fields));
+    for (const [index, code] of monitor.locations.entries()) {
+      const results = Array.from({length: 180}, (_, minute) => {
+        const ok = !(failing.includes(code) && minute >= 168);
+        return {
+          monitorId: monitor.id,
+          checkedAt: toIso(now - agoMs - (179 - minute) * MINUTE),
+          ok,
+          responseMs: ok ? 80 + 40 * index + ((minute * 7) % 23) : null,
+          statusCode: ok ? 200 : 503,
+          error: ok ? null : 'HTTP 503',
+          timings: {
+            dnsMs: 8,
+            connectMs: 24,
+            tlsMs: 41,
+            waitMs: 109,
+            downloadMs: 12,
+          },
+          certExpiresAt: toIso(now + (index ? 61 : 2) * 25 * HOUR),
+        };
+      });
+      bodyIfOk(
+        await server.request('POST', '/probe/results', {
+          token: tokens[code],
+          body: {results},
+        }),
+      );
+    }
+    return monitor;
+  };
+
+  const monitors = {
+    down: await add({name: 'Checkout API'}, {failing: ['fra', 'sin']}),
+    wide: await add(
+      {
+        name: LONG_NAME,
+        target: `https://shop.test/${'long/'.repeat(30)}`,
+        locations: TWENTY,
+      },
+      {failing: ['edge-9']},
+    ),
+    stale: await add(
+      {name: 'Office VPN', locations: ['edge-1']},
+      {agoMs: HOUR},
+    ),
+    agent: await owner.post('/monitors', {
+      name: 'app-01',
+      type: 'server',
+      target: 'app-01',
+    }),
+    job: await owner.post('/monitors', {
+      name: 'Queue worker',
+      type: 'app_heartbeat',
+      target: 'queue',
+    }),
+  };
+  for (let count = 1; count <= 12; count++) {
+    await add({name: `Site ${count}`, intervalSec: 300, locations: ['vir']});
+  }
+  await server.request('POST', new URL(monitors.agent.reportUrl).pathname, {
+    body: {cpuPct: 34, memPct: 61, diskPct: 70},
+  });
+  await owner.post('/team', {
+    email: 'operations-team@example.com',
+    role: 'operations_admin',
+  });
+  return {server, owner, monitors};
+};
+
+module.exports = {startShowcase};

@@ -1,0 +1,2 @@
+// `npx react-native-asset` copies these into android/ and ios/.
+module.exports = {assets: ['./assets/fonts']};

@@ -1,0 +1,48 @@
+import React, {useEffect, useState} from 'react';
+import {StatusBar, View} from 'react-native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {TICK_MS} from './Config';
+import {themed, useColors} from './Theme';
+import ErrorBoundary from './components/ErrorBoundary';
+import useForeground from './hooks/useForeground';
+import Root from './navigation/Root';
+import {flushCache} from './services/Cache';
+import {tick} from './services/Clock';
+import {startUp} from './services/Startup';
+
+const useStyles = themed(colors => ({
+  app: {flex: 1, backgroundColor: colors.ground},
+}));
+
+const App = () => {
+  const [started, setStarted] = useState(null);
+  const foreground = useForeground();
+  const {isDark} = useColors();
+  const styles = useStyles();
+
+  useEffect(() => {
+    startUp().then(link => setStarted({link}));
+  }, []);
+
+  useEffect(() => {
+    if (foreground) {
+      tick();
+      const timer = setInterval(tick, TICK_MS);
+      return () => clearInterval(timer);
+    }
+    flushCache();
+  }, [foreground]);
+
+  return (
+    <SafeAreaProvider>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <View style={styles.app}>
+        <ErrorBoundary>
+          {started && <Root firstLink={started.link} />}
+        </ErrorBoundary>
+      </View>
+    </SafeAreaProvider>
+  );
+};
+
+export default App;

@@ -1,0 +1,36 @@
+import {MONITOR_TYPES} from '../rules/monitorTypes';
+import {ASSIGNABLE_ROLES, ROLE_LABELS} from '../rules/roles';
+
+export const STATUSES = {
+  up: {label: 'Up', tone: 'up'},
+  down: {label: 'Down', tone: 'down'},
+  degraded: {label: 'Degraded', tone: 'degraded'},
+  no_data: {label: 'No data', tone: 'muted'},
+  pending: {label: 'Pending', tone: 'muted'},
+  paused: {label: 'Paused', tone: 'muted'},
+};
+
+export const SEVERITIES = {
+  critical: {label: 'Critical', tone: 'down'},
+  warning: {label: 'Warning', tone: 'degraded'},
+};
+
+export const TYPE_OPTIONS = Object.entries(MONITOR_TYPES).map(
+  ([value, {label}]) => ({value, label}),
+);
+
+export const ROLE_OPTIONS = ASSIGNABLE_ROLES.map(value => ({
+  value,
+  label: ROLE_LABELS[value],
+}));
+
+export const INTERVAL_LABELS = {
+  60: 'Every minute',
+  300: 'Every 5 minutes',
+  900: 'Every 15 minutes',
+  1800: 'Every 30 minutes',
+  3600: 'Every hour',
+};
+
+export const OFFLINE_MESSAGE =
+  'Changes are off until the server can be reached.';

@@ -1,0 +1,59 @@
+import React from 'react';
+import {View} from 'react-native';
+import {ROLE_LABELS} from '../../rules/roles';
+import {ROLE_OPTIONS} from '../Labels';
+import {useSharedStyles} from '../Styles';
+import useAction from '../hooks/useAction';
+import {changeRole, removeMember} from '../services/Actions';
+import {confirm} from '../services/Dialogs';
+import AppText from './AppText';
+import Button from './Button';
+import ErrorText from './ErrorText';
+import SheetPicker from './SheetPicker';
+
+const MemberRow = ({member: {id, email, name, role}}) => {
+  const shared = useSharedStyles();
+  const {run, error, blocked} = useAction();
+
+  const remove = async () => {
+    const question = {
+      title: `Remove ${email}?`,
+      message: 'They are signed out at once.',
+      action: 'Remove',
+      destructive: true,
+    };
+    if (await confirm(question)) {
+      run(() => removeMember(id));
+    }
+  };
+
+  return (
+    <View style={shared.row}>
+      <AppText kind="name">{name ? `${name} (${email})` : email}</AppText>
+      {role === 'owner' ? (
+        <AppText tone="muted">{ROLE_LABELS.owner}</AppText>
+      ) : (
+        <View style={shared.spread}>
+          <SheetPicker
+            title={`Role of ${email}`}
+            value={role}
+            options={ROLE_OPTIONS}
+            disabled={blocked}
+            onChange={chosen => run(() => changeRole(id, chosen))}
+          />
+          <Button
+            look="link"
+            tone="down"
+            title="Remove"
+            aria-label={`Remove ${email}`}
+            disabled={blocked}
+            onPress={remove}
+          />
+        </View>
+      )}
+      <ErrorText message={error?.message} />
+    </View>
+  );
+};
+
+export default React.memo(MemberRow);

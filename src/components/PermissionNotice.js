@@ -1,0 +1,41 @@
+import React from 'react';
+import {may} from '../../rules/roles';
+import useStore from '../hooks/useStore';
+import useUser from '../hooks/useUser';
+import {openSystemSettings} from '../services/Dialogs';
+import {pushPermission} from '../services/Preferences';
+import {pushChannel} from '../services/PushChannel';
+import Notice from './Notice';
+
+const ask = () => pushChannel.requestPermission();
+const postpone = () => pushPermission.set('postponed');
+
+const EXPLANATION =
+  'Alerts tell you when a monitor goes down and when it recovers.';
+
+// Explains alerts before asking for them. With `remind`, it stays until they are allowed.
+const PermissionNotice = ({remind}) => {
+  const permission = useStore(pushPermission);
+  if (!may(useUser(), 'receiveAlerts') || permission === 'granted') {
+    return null;
+  }
+  if (!remind) {
+    return permission ? null : (
+      <Notice
+        text={EXPLANATION}
+        actions={{'Turn on alerts': ask, 'Not now': postpone}}
+      />
+    );
+  }
+  return permission === 'denied' ? (
+    <Notice
+      look="warning"
+      text="Notifications are off, so new alerts only show in this list."
+      actions={{'Open settings': openSystemSettings, Allow: ask}}
+    />
+  ) : (
+    <Notice text={EXPLANATION} actions={{'Turn on alerts': ask}} />
+  );
+};
+
+export default React.memo(PermissionNotice);

@@ -1,0 +1,57 @@
+import {Picker} from '@react-native-picker/picker';
+import React from 'react';
+import {Platform, View} from 'react-native';
+import {useSharedStyles} from '../Styles';
+import {MIN_TARGET, font, themed, useColors} from '../Theme';
+import AppText from './AppText';
+import ErrorText from './ErrorText';
+
+const useStyles = themed(colors => ({
+  picker: {
+    ...font(16),
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: Platform.OS === 'web' ? 0 : 200,
+    minHeight: MIN_TARGET,
+    color: colors.text,
+    ...(Platform.OS === 'web' && {
+      flexGrow: 0,
+      maxWidth: '100%',
+      textAlign: 'right',
+      borderWidth: 0,
+      backgroundColor: 'transparent',
+    }),
+  },
+  // iOS draws a wheel, which at its own height would fill a third of the screen.
+  wheel: {...font(16), height: 110, color: colors.text},
+}));
+
+// `options` is a list of {value, label}.
+const PickerRow = ({label, value, options, onChange, error}) => {
+  const styles = useStyles();
+  const shared = useSharedStyles();
+  return (
+    <View>
+      <View style={shared.spread}>
+        <AppText kind="large" style={shared.shrink}>
+          {label}
+        </AppText>
+        <Picker
+          accessibilityLabel={label}
+          mode="dropdown"
+          selectedValue={value}
+          onValueChange={(_, index) => onChange(options[index].value)}
+          dropdownIconColor={useColors().muted}
+          style={styles.picker}
+          itemStyle={styles.wheel}>
+          {options.map(option => (
+            <Picker.Item key={option.value} {...option} />
+          ))}
+        </Picker>
+      </View>
+      <ErrorText message={error} />
+    </View>
+  );
+};
+
+export default React.memo(PickerRow);

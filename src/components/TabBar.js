@@ -1,0 +1,66 @@
+import React from 'react';
+import {View} from 'react-native';
+import {useSharedStyles} from '../Styles';
+import {themed} from '../Theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+const useStyles = themed(colors => ({
+  bar: {
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+  tabs: {flexDirection: 'row'},
+  tab: {
+    flex: 1,
+    minHeight: 55,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 4,
+  },
+  // In a browser, as `maxFontSizeMultiplier` does on a phone.
+  label: {fontSize: 12},
+}));
+
+const TabBar = ({state, navigation, insets}) => {
+  const styles = useStyles();
+  const shared = useSharedStyles();
+
+  const press = ({key, name}) => {
+    // A list on the current tab listens for this, and scrolls to its top.
+    navigation.emit({type: 'tabPress', target: key, canPreventDefault: true});
+    navigation.navigate(name);
+  };
+
+  return (
+    <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      <View role="tablist" style={[shared.column, styles.tabs]}>
+        {state.routes.map((route, index) => {
+          const selected = index === state.index;
+          const tone = selected ? 'accent' : 'muted';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => press(route)}
+              style={styles.tab}>
+              <Icon name={route.name} tone={tone} size={22} />
+              <AppText
+                kind="small"
+                tone={tone}
+                maxFontSizeMultiplier={1.3}
+                style={styles.label}>
+                {route.name}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+};
+
+export default React.memo(TabBar);

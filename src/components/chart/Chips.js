@@ -1,0 +1,51 @@
+import React from 'react';
+import {ScrollView} from 'react-native';
+import {useSharedStyles} from '../../Styles';
+import {themed} from '../../Theme';
+import AppText from '../AppText';
+import Touchable from '../Touchable';
+import Swatch from './Swatch';
+
+const useStyles = themed(colors => ({
+  chip: {
+    gap: 5,
+    paddingHorizontal: 9,
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+  },
+  chosen: {borderColor: colors.accent},
+}));
+
+// One of `options`, a list of {value, label, color}, in a row that scrolls sideways.
+const Chips = ({label, options, value, onChange}) => {
+  const styles = useStyles();
+  const shared = useSharedStyles();
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}>
+      {options.map(option => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={[shared.inline, styles.chip, chosen && styles.chosen]}>
+            {option.color && <Swatch color={option.color} />}
+            <AppText
+              kind={chosen ? 'smallStrong' : 'small'}
+              tone={chosen ? 'text' : 'muted'}>
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+};
+
+export default React.memo(Chips);

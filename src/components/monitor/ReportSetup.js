@@ -1,0 +1,55 @@
+import React, {useState} from 'react';
+import {View} from 'react-native';
+import {useSharedStyles} from '../../Styles';
+import {themed} from '../../Theme';
+import {copyText} from '../../services/Clipboard';
+import AppText from '../AppText';
+import Button from '../Button';
+import SectionTitle from '../SectionTitle';
+
+const SETUPS = {
+  app_heartbeat: {
+    step: 'Have the application run this once each interval.',
+    snippet: url => `curl -fsS ${url}`,
+  },
+  server: {
+    step: 'Run this on the host, and keep it running.',
+    snippet: url => `infra-monitor agent ${url}`,
+  },
+  rum: {
+    step: "Add this tag to the site's pages.",
+    snippet: url => `<script async src="${url}/rum.js"></script>`,
+  },
+};
+
+const useStyles = themed(colors => ({
+  steps: {gap: 8, paddingBottom: 14},
+  snippet: {padding: 10, borderRadius: 4, backgroundColor: colors.mutedGround},
+}));
+
+const ReportSetup = ({monitor: {type, reportUrl}}) => {
+  const styles = useStyles();
+  const [copied, setCopied] = useState(false);
+  const {step, snippet} = SETUPS[type];
+
+  const copy = () => {
+    copyText(snippet(reportUrl));
+    setCopied(true);
+  };
+
+  return (
+    <>
+      <SectionTitle title="Set-up">
+        <Button look="link" title={copied ? 'Copied' : 'Copy'} onPress={copy} />
+      </SectionTitle>
+      <View style={[useSharedStyles().row, styles.steps]}>
+        <AppText>{step}</AppText>
+        <AppText selectable style={styles.snippet}>
+          {snippet(reportUrl)}
+        </AppText>
+      </View>
+    </>
+  );
+};
+
+export default React.memo(ReportSetup);

@@ -1,0 +1,108 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import React, {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {may} from '../../rules/roles';
+import {useColors} from '../Theme';
+import PushBanner from '../components/PushBanner';
+import useAccountSync from '../hooks/useAccountSync';
+import useUser from '../hooks/useUser';
+import {sessionExpired} from '../services/Session';
+import Tabs from './Tabs';
+import {linking, pathOf, stateOf} from './linking';
+
+const Stack = createNativeStackNavigator();
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // Dragging across the chart must not go back. The swipe from the edge still does.
+  fullScreenGestureEnabled: false,
+};
+
+// A link to another monitor or incident reuses the open screen, which must then start afresh.
+const keyedById = ({route, children}) => (
+  <React.Fragment key={route.params?.id}>{children}</React.Fragment>
+);
+
+const DOCUMENT_TITLE = {enabled: false};
+
+// Loaded when first opened, which keeps the chart and the forms out of start-up.
+const monitorScreen = () => require('../screens/MonitorScreen').default;
+const monitorFormScreen = () => require('../screens/MonitorFormScreen').default;
+const incidentScreen = () => require('../screens/IncidentScreen').default;
+const teamScreen = () => require('../screens/TeamScreen').default;
+
+const useNavigationTheme = () => {
+  const colors = useColors();
+  return useMemo(() => {
+    const base = colors.isDark ? DarkTheme : DefaultTheme;
+    const {
+      ground: background,
+      surface: card,
+      hairline: border,
+      accent: primary,
+      text,
+    } = colors;
+    return {
+      ...base,
+      colors: {...base.colors, background, card, border, primary, text},
+    };
+  }, [colors]);
+};
+
+const SignedIn = ({path, onLeave}) => {
+  const user = useUser();
+  const navigation = useNavigationContainerRef();
+  const [initialState] = useState(() => stateOf(path));
+  const [ready, setReady] = useState(false);
+  const lastState = useRef(initialState);
+  useAccountSync();
+
+  // A session that expires keeps the user's place. Signing out does not.
+  useEffect(
+    () => () =>
+      onLeave(sessionExpired.get() ? pathOf(lastState.current) : undefined),
+    [onLeave],
+  );
+
+  const handleReady = useCallback(() => setReady(true), []);
+  const handleStateChange = useCallback(
+    state => (lastState.current = state),
+    [],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={useNavigationTheme()}
+      linking={linking}
+      documentTitle={DOCUMENT_TITLE}
+      initialState={initialState}
+      onReady={handleReady}
+      onStateChange={handleStateChange}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={keyedById}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Monitor" getComponent={monitorScreen} />
+        <Stack.Screen name="Incident" getComponent={incidentScreen} />
+        {may(user, 'edit') && (
+          <>
+            <Stack.Screen name="AddMonitor" getComponent={monitorFormScreen} />
+            <Stack.Screen name="EditMonitor" getComponent={monitorFormScreen} />
+          </>
+        )}
+        {may(user, 'manageTeam') && (
+          <Stack.Screen name="Team" getComponent={teamScreen} />
+        )}
+      </Stack.Navigator>
+      {ready && may(user, 'receiveAlerts') && (
+        <PushBanner navigation={navigation} />
+      )}
+    </NavigationContainer>
+  );
+};
+
+export default React.memo(SignedIn);

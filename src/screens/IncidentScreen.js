@@ -1,0 +1,111 @@
+import React from 'react';
+import {View} from 'react-native';
+import {may} from '../../rules/roles';
+import {describeFailures} from '../../rules/wording';
+import {formatWhen, joinParts} from '../Format';
+import {SEVERITIES} from '../Labels';
+import {useSharedStyles} from '../Styles';
+import AppText from '../components/AppText';
+import FreshnessNotice from '../components/FreshnessNotice';
+import IncidentAnswer from '../components/IncidentAnswer';
+import LinkRow from '../components/LinkRow';
+import LiveText from '../components/LiveText';
+import NotLoaded from '../components/NotLoaded';
+import Screen from '../components/Screen';
+import Scroll from '../components/Scroll';
+import SectionTitle from '../components/SectionTitle';
+import useLocations from '../hooks/useLocations';
+import useResource from '../hooks/useResource';
+import useUser from '../hooks/useUser';
+import {incidentPath} from '../services/Actions';
+import {eventTitle, incidentProgress} from '../text/Incidents';
+
+const STATE_LABELS = {
+  open: 'Open',
+  acknowledged: 'Acknowledged',
+  resolved: 'Resolved',
+};
+
+const IncidentScreen = ({navigation, route}) => {
+  const shared = useSharedStyles();
+  const resource = useResource(incidentPath(route.params.id));
+  const {data: incident} = resource;
+  const {nameOf} = useLocations();
+  const mayEdit = may(useUser(), 'edit');
+
+  const renderEvent = (event, index) => (
+    <View key={index} style={shared.row}>
+      <View style={shared.spread}>
+        <AppText kind="strong" style={shared.lead}>
+          {eventTitle(event)}
+        </AppText>
+        <LiveText
+          kind="small"
+          tone="muted"
+          textAt={now => formatWhen(event.at, now)}
+        />
+      </View>
+      {event.failures.length > 0 && (
+        <AppText tone="muted">
+          {describeFailures(event.failures, nameOf)}
+        </AppText>
+      )}
+      {event.note && <AppText selectable>{event.note}</AppText>}
+    </View>
+  );
+
+  const renderIncident = () => {
+    const {label, tone} = SEVERITIES[incident.severity];
+    const resolved = incident.state === 'resolved';
+    return (
+      <>
+        <LinkRow
+          onPress={() =>
+            navigation.navigate(
+              'Monitor',
+              {id: incident.monitorId},
+              {pop: true},
+            )
+          }>
+          <AppText kind="title">{incident.monitorName}</AppText>
+          <AppText kind="strong" tone={resolved ? 'muted' : tone}>
+            {joinParts(label, STATE_LABELS[incident.state])}
+          </AppText>
+          <AppText tone="muted">{incidentProgress(incident)}</AppText>
+        </LinkRow>
+        <SectionTitle
+          title={resolved ? 'Last failed in' : 'Failing locations'}
+        />
+        {incident.failures.map(({location, error}) => (
+          <View key={location} style={[shared.row, shared.spread]}>
+            <AppText kind="large">{nameOf(location) ?? 'Reports'}</AppText>
+            <AppText selectable style={shared.shrink}>
+              {error}
+            </AppText>
+          </View>
+        ))}
+        {mayEdit && !resolved && <IncidentAnswer incident={incident} />}
+        <SectionTitle title="Timeline" />
+        {incident.timeline.map(renderEvent)}
+      </>
+    );
+  };
+
+  return (
+    <Screen title="Incident" onBack={navigation.goBack}>
+      <FreshnessNotice resource={resource} />
+      <Scroll onRefresh={resource.refresh}>
+        {incident ? (
+          renderIncident()
+        ) : (
+          <NotLoaded
+            resource={resource}
+            gone="This alert is no longer available"
+          />
+        )}
+      </Scroll>
+    </Screen>
+  );
+};
+
+export default React.memo(IncidentScreen);

@@ -1,0 +1,65 @@
+import React from 'react';
+import {View} from 'react-native';
+import {ROLE_LABELS, may} from '../../rules/roles';
+import {joinParts} from '../Format';
+import {useSharedStyles} from '../Styles';
+import AlertSettings from '../components/AlertSettings';
+import AppText from '../components/AppText';
+import Button from '../components/Button';
+import FreshnessNotice from '../components/FreshnessNotice';
+import LinkRow from '../components/LinkRow';
+import SavedField from '../components/SavedField';
+import Screen from '../components/Screen';
+import Scroll from '../components/Scroll';
+import SectionTitle from '../components/SectionTitle';
+import useResource from '../hooks/useResource';
+import useUser from '../hooks/useUser';
+import {changeProfile} from '../services/Actions';
+import {serverUrl} from '../services/Preferences';
+import {signOut} from '../services/Session';
+
+const SettingsScreen = ({navigation}) => {
+  const shared = useSharedStyles();
+  const user = useUser();
+  return (
+    <Screen title="Settings">
+      <FreshnessNotice resource={useResource('/me')} />
+      <Scroll>
+        <SectionTitle title="Profile" />
+        <View style={[shared.row, shared.form]}>
+          <AppText kind="large">
+            {joinParts(user.email, ROLE_LABELS[user.role])}
+          </AppText>
+          <SavedField
+            name="name"
+            label="Name"
+            hint="Shown on incidents that you answer."
+            autoCapitalize="words"
+            autoComplete="name"
+            value={user.name}
+            onSave={changeProfile}
+          />
+        </View>
+        {may(user, 'receiveAlerts') && <AlertSettings user={user} />}
+        {may(user, 'manageTeam') && (
+          <LinkRow onPress={() => navigation.navigate('Team')}>
+            <AppText kind="name">Team</AppText>
+          </LinkRow>
+        )}
+        <View style={shared.form}>
+          <Button
+            look="outlined"
+            tone="down"
+            title="Sign out"
+            onPress={signOut}
+          />
+          <AppText kind="small" tone="muted" style={shared.centerText}>
+            {serverUrl.get()}
+          </AppText>
+        </View>
+      </Scroll>
+    </Screen>
+  );
+};
+
+export default React.memo(SettingsScreen);

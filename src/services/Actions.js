@@ -1,0 +1,74 @@
+// Every write. Each shows its outcome at once, and has the open screen fetch the rest.
+import {session} from './Preferences';
+import {editList, forget, refreshScreens, setData} from './Resources';
+import {api} from './Session';
+
+export const monitorPath = id => `/monitors/${encodeURIComponent(id)}`;
+export const incidentPath = id => `/incidents/${encodeURIComponent(id)}`;
+
+const withItem = item => list =>
+  list.some(({id}) => id === item.id)
+    ? list.map(other => (other.id === item.id ? item : other))
+    : [...list, item];
+
+const without = id => list => list.filter(item => item.id !== id);
+
+const write = async (request, show) => {
+  const {data} = await request;
+  // An answer that comes after signing out must not refill the cache.
+  if (session.get()) {
+    show(data);
+    refreshScreens();
+  }
+  return data;
+};
+
+const showMonitor = monitor => {
+  const {latest, ...row} = monitor;
+  setData(monitorPath(monitor.id), monitor);
+  editList('/monitors', withItem(row));
+};
+
+export const addMonitor = settings =>
+  write(api.post('/monitors', settings), showMonitor);
+
+export const changeMonitor = (id, changes) =>
+  write(api.patch(monitorPath(id), changes), showMonitor);
+
+export const deleteMonitor = id =>
+  write(api.delete(monitorPath(id)), () => {
+    forget(monitorPath(id));
+    editList('/monitors', without(id));
+    editList('/incidents', list =>
+      list.filter(({monitorId}) => monitorId !== id),
+    );
+  });
+
+// `action` is 'ack' or 'resolve'.
+export const answerIncident = (id, action, note) =>
+  write(api.post(`${incidentPath(id)}/${action}`, {note}), incident =>
+    setData(incidentPath(id), incident),
+  );
+
+export const markAlertRead = id =>
+  write(api.post(`/alerts/${id}/read`, {}), alert =>
+    editList('/alerts', list =>
+      list.map(other => (other.id === id ? alert : other)),
+    ),
+  );
+
+export const changeProfile = changes =>
+  write(api.patch('/me', changes), user => setData('/me', user));
+
+const showMember = member => editList('/team', withItem(member));
+
+export const inviteMember = invite =>
+  write(api.post('/team', invite), showMember);
+
+export const changeRole = (id, role) =>
+  write(api.patch(`/team/${id}`, {role}), showMember);
+
+export const removeMember = id =>
+  write(api.delete(`/team/${id}`), () => editList('/team', without(id)));
+
+export const registerDevice = device => api.post('/devices', device);

@@ -1,0 +1,20 @@
+// The server's time, so that ages and staleness are right on a phone whose clock is not.
+import {SECOND} from '../../rules/time';
+import {clockOffset} from './Preferences';
+import {createStore} from './Store';
+
+export const serverNow = () => Date.now() + clockOffset.get();
+
+// What screens take as now. It moves in steps, as each one renders them.
+export const displayTime = createStore(Date.now());
+
+export const tick = () => displayTime.set(serverNow());
+
+export const syncClock = serverTime => {
+  if (Math.abs(serverTime - serverNow()) > SECOND) {
+    clockOffset.set(serverTime - Date.now());
+  }
+  if (Math.abs(serverNow() - displayTime.get()) > SECOND) {
+    tick();
+  }
+};

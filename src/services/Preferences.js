@@ -1,0 +1,59 @@
+// Small values that outlive the app, each written when it changes.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {createStore} from './Store';
+
+const kept = new Map();
+let restoring = false;
+
+// If storage fails, the value still holds until the app closes.
+const write = (key, value) =>
+  (value === null
+    ? AsyncStorage.removeItem(key)
+    : AsyncStorage.setItem(key, JSON.stringify(value))
+  ).catch(() => {});
+
+const keep = (key, isValid) => {
+  const store = createStore(null);
+  store.subscribe(value => restoring || write(key, value));
+  kept.set(key, {store, isValid});
+  return store;
+};
+
+const isText = value => typeof value === 'string';
+
+export const serverUrl = keep('server', isText);
+export const clockOffset = keep('clock-offset', Number.isFinite);
+export const sentryDsn = keep('sentry-dsn', isText);
+// 'granted', 'denied', 'postponed', or null if the user has not been asked.
+export const pushPermission = keep('push-permission', isText);
+export const localPushHandle = keep('push-handle', isText);
+// {accessToken, refreshToken, issuedAt, expiresIn, user}
+export const session = keep(
+  'session',
+  value => isText(value.refreshToken) && isText(value.user?.role),
+);
+// See Cache.js.
+export const cacheIndex = keep(
+  'cache-index',
+  value => Array.isArray(value) && value.every(item => isText(item?.path)),
+);
+
+const parse = text => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+};
+
+// Anything damaged reads as never set.
+export const restorePreferences = async () => {
+  const pairs = await AsyncStorage.multiGet([...kept.keys()]).catch(() => []);
+  restoring = true;
+  for (const [key, text] of pairs) {
+    const {store, isValid} = kept.get(key);
+    const value = parse(text);
+    store.set(value !== null && isValid(value) ? value : null);
+  }
+  restoring = false;
+};

@@ -1,0 +1,21 @@
+import {CORE_PATHS} from './Cache';
+import {tick} from './Clock';
+import {startCrashReports} from './CrashReports';
+import {offline} from './Http';
+import {firstLink} from './Links';
+import {restorePreferences, session} from './Preferences';
+import {refresh, restoreResources} from './Resources';
+
+// Reads all that the first frame needs, and gives the link that the app was opened with.
+export const startUp = async () => {
+  const [link] = await Promise.all([firstLink(), restorePreferences()]);
+  offline.set(false);
+  tick();
+  startCrashReports();
+  await restoreResources();
+  if (session.get()) {
+    // The server can be at work while the screens are built.
+    CORE_PATHS.forEach(refresh);
+  }
+  return link;
+};
