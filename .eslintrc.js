@@ -22,6 +22,7 @@ module.exports = {
   extends: '@react-native',
   ignorePatterns: ['/dist', '/coverage', '/data'],
   env: {es2022: true},
+  globals: {performance: 'readonly'},
   rules: {'no-undef': 'error'},
   overrides: [
     {

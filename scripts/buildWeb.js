@@ -27,23 +27,30 @@ const newestChange = file => {
   );
 };
 
+// Gives the code by file name. Metro writes one `__d(factory, id, dependencies)` call for each module.
 const bundle = async () => {
   const Metro = require('metro');
   const config = await Metro.loadConfig({cwd: ROOT});
+  const ids = new Map();
+  const serializer = {
+    ...config.serializer,
+    createModuleIdFactory: () => file =>
+      ids.get(file) ?? ids.set(file, ids.size).get(file),
+    getModulesRunBeforeMainModule: () => [],
+    getPolyfills: () => [],
+    customSerializer: null,
+  };
   const {code} = await Metro.runBuild(
-    {
-      ...config,
-      reporter: {update() {}},
-      serializer: {
-        ...config.serializer,
-        getModulesRunBeforeMainModule: () => [],
-        getPolyfills: () => [],
-        customSerializer: null,
-      },
-    },
+    {...config, serializer, reporter: {update() {}}},
     {entry: 'web/index.js', platform: 'web', dev: false, minify: true},
   );
-  return `var global = globalThis;\n${code}`;
+  const files = [...ids.keys()];
+  const scripts = {'app.js': 'var global = globalThis;\n', 'sentry.js': ''};
+  for (const part of code.split(/^(?=__[dr]\()/m)) {
+    const id = /,(\d+),\[[^[\]]*\]\);\s*$/.exec(part.slice(-5000))?.[1];
+    scripts[files[id]?.includes('@sentry') ? 'sentry.js' : 'app.js'] += part;
+  }
+  return scripts;
 };
 
 // Gives the file's name, which holds its content's hash so that browsers can keep it for good.
@@ -59,17 +66,12 @@ const writeAsset = (name, content) => {
 
 const build = async () => {
   console.error('Building the browser app…');
-  const code = await bundle();
+  const scripts = await bundle();
   const contentOf = name =>
-    name === 'app.js'
-      ? code
-      : fs.readFileSync(
-          path.join(
-            ROOT,
-            name.endsWith('.ttf') ? 'assets/fonts' : 'assets',
-            name,
-          ),
-        );
+    scripts[name] ??
+    fs.readFileSync(
+      path.join(ROOT, name.endsWith('.ttf') ? 'assets/fonts' : 'assets', name),
+    );
   fs.rmSync(OUT, {recursive: true, force: true});
   fs.mkdirSync(path.join(OUT, 'assets'), {recursive: true});
   fs.copyFileSync(

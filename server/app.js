@@ -73,6 +73,8 @@ const createApp = async ({db, clock, log, settings}) => {
   await app.register(require('@fastify/compress'), {
     encodings: ['br', 'gzip'],
     globalDecompression: false,
+    // Compressing on the thread pool, which is large for DNS's sake, leaves memory behind in every thread.
+    syncThreshold: Number.MAX_SAFE_INTEGER,
   });
   await app.register(require('@fastify/rate-limit'), {global: false});
   app.addHook('onRequest', async (_, reply) => {

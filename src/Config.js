@@ -8,3 +8,5 @@ export const RETRY_MS = 5 * SECOND;
 export const TICK_MS = 5 * SECOND;
 // An answer this old has missed a refresh, and is marked with its age.
 export const AGED_MS = REFRESH_MS + REQUEST_TIMEOUT_MS;
+
+export const FIRST_RANGE = '24h';

@@ -6,6 +6,7 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="light dark" />
+    <meta name="sentry-script" content="/app/assets/sentry.js" />
     <title>Infra Monitor</title>
     <link rel="icon" href="/app/assets/icon.svg" />
     <style>

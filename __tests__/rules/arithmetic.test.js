@@ -133,3 +133,12 @@ test('durations are never negative', () => {
     ['0 s', '59 s', '2 h 5 min'],
   );
 });
+
+test('times are written exactly as toISOString writes them', () => {
+  fc.assert(
+    fc.property(fc.date({noInvalidDate: true}), date => {
+      expect(toIso(date.getTime())).toBe(date.toISOString());
+    }),
+    {numRuns: 2000},
+  );
+});

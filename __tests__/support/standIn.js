@@ -39,7 +39,8 @@ const adapter = config =>
       () => reject(failure('ETIMEDOUT', config)),
       config.timeout,
     );
-    config.signal?.addEventListener('abort', () => reject(new CanceledError()));
+    const cancel = () => reject(new CanceledError());
+    config.signal?.addEventListener('abort', cancel);
     answerTo(config, url)
       .then(({status, headers, body}) => {
         const response = {
@@ -52,7 +53,10 @@ const adapter = config =>
           ? resolve(response)
           : reject(failure('ERR_BAD_RESPONSE', config, response));
       }, reject)
-      .finally(() => clearTimeout(timer));
+      .finally(() => {
+        clearTimeout(timer);
+        config.signal?.removeEventListener('abort', cancel);
+      });
   });
 
 axios.defaults.adapter = adapter;

@@ -50,7 +50,7 @@ const open = async (url, deadline, stopwatch, facts) => {
     return plain;
   }
   const socket = await secure(plain, host, deadline, stopwatch);
-  const expiresAt = toIso(socket.getPeerX509Certificate().validTo);
+  const expiresAt = toIso(Date.parse(socket.getPeerX509Certificate().validTo));
   facts.certExpiresAt = [facts.certExpiresAt ?? expiresAt, expiresAt].sort()[0];
   return socket;
 };

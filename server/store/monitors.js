@@ -8,6 +8,22 @@ const monitorFromRow = row => {
   return row;
 };
 
+// The cycles under way are a third of a state's size, and only read under a lock.
+const withGathering = ({gathering, ...monitor}) => {
+  Object.assign(monitor.state.cycles, JSON.parse(gathering));
+  return monitor;
+};
+
+const stateToRow = ({id, wakeAt = null, state}) => {
+  const {standing, ...gathering} = state.cycles;
+  return {
+    monitorId: id,
+    wakeAt,
+    state: JSON.stringify({...state, cycles: {standing}}),
+    gathering: JSON.stringify(gathering),
+  };
+};
+
 const settingsToRow = ({state, wakeAt, ...monitor}) => ({
   ...monitor,
   locations: JSON.stringify(monitor.locations),
@@ -38,8 +54,12 @@ const listActiveMonitorsAt = (db, locationId) =>
   );
 
 // Locks in id order, so that processes sharing a database cannot deadlock.
-const lockMonitors = (trx, ids) =>
-  run(locking(trx, withStates(trx).where('monitors.id', 'in', ids)));
+const lockMonitors = async (trx, ids) => {
+  const query = withStates(trx)
+    .select('gathering')
+    .where('monitors.id', 'in', ids);
+  return (await run(locking(trx, query))).map(withGathering);
+};
 
 const countMonitors = async (db, accountId) =>
   (
@@ -53,17 +73,12 @@ const countMonitors = async (db, accountId) =>
 const saveStates = (trx, monitors) =>
   trx
     .insertInto('monitor_states')
-    .values(
-      monitors.map(({id, wakeAt = null, state}) => ({
-        monitorId: id,
-        wakeAt,
-        state: JSON.stringify(state),
-      })),
-    )
+    .values(monitors.map(stateToRow))
     .onConflict(conflict =>
       conflict.column('monitorId').doUpdateSet(eb => ({
         wakeAt: eb.ref('excluded.wakeAt'),
         state: eb.ref('excluded.state'),
+        gathering: eb.ref('excluded.gathering'),
       })),
     )
     .execute();

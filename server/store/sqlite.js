@@ -32,19 +32,39 @@ const openFile = file => {
   return database;
 };
 
+// Rows are built here, from lists, which takes half the time that the native module does.
+const prepareQuickRows = (database, sql) => {
+  const statement = database.prepare(sql);
+  if (!statement.reader) {
+    return statement;
+  }
+  const names = statement
+    .raw()
+    .columns()
+    .map(({name}) => name);
+  const rowOf = values => {
+    const row = {};
+    for (let index = 0; index < names.length; index++) {
+      row[names[index]] = values[index];
+    }
+    return row;
+  };
+  return {reader: true, all: values => statement.all(values).map(rowOf)};
+};
+
 const sqliteDialect = file => {
   const database = openFile(file);
   const statements = new Map();
 
   const prepareOnce = sql => {
     if (sql.length > MAX_CACHED_SQL_LENGTH) {
-      return database.prepare(sql);
+      return prepareQuickRows(database, sql);
     }
     if (!statements.has(sql)) {
       if (statements.size >= MAX_CACHED_STATEMENTS) {
         statements.clear();
       }
-      statements.set(sql, database.prepare(sql));
+      statements.set(sql, prepareQuickRows(database, sql));
     }
     return statements.get(sql);
   };

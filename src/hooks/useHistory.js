@@ -1,8 +1,9 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {RANGES, earliestEnd} from '../../rules/ranges';
-import {HOUR, toIso} from '../../rules/time';
-import {monitorPath} from '../services/Actions';
+import {HOUR} from '../../rules/time';
+import {FIRST_RANGE} from '../Config';
 import {serverNow} from '../services/Clock';
+import {historyPath} from '../services/Paths';
 import useResource from './useResource';
 
 // Keeps a window clear of the archive's end, which moves while the user looks at it.
@@ -10,11 +11,9 @@ const isKept = (range, end) => end > earliestEnd(range, serverNow()) + HOUR;
 
 // A monitor's results for the chosen range. `end` is null while the window ends now.
 const useHistory = ({id, lastCheckedAt}) => {
-  const [{range, end}, setWindow] = useState({range: '24h', end: null});
-  const query = `range=${range}&view=chart${
-    end === null ? '' : `&to=${toIso(end)}`
-  }`;
-  const resource = useResource(`${monitorPath(id)}/results?${query}`);
+  const [{range, end}, setWindow] = useState({range: FIRST_RANGE, end: null});
+
+  const resource = useResource(historyPath(id, range, end));
   const {refresh} = resource;
   const {spanMs} = RANGES[range];
 

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {paceFor} from '../Pace';
-import {monitorPath} from '../services/Actions';
+import {monitorPath} from '../services/Paths';
 import {resourceAt} from '../services/Resources';
 import useResource from './useResource';
 import useStore from './useStore';

@@ -8,7 +8,12 @@ import {
 } from 'react';
 import {REFRESH_MS, RETRY_MS} from '../Config';
 import {offline} from '../services/Http';
-import {refresh, resourceAt, revision} from '../services/Resources';
+import {
+  refresh,
+  refreshUnlessNew,
+  resourceAt,
+  revision,
+} from '../services/Resources';
 import useForeground from './useForeground';
 import useStore from './useStore';
 
@@ -39,10 +44,10 @@ const useResource = (path, refreshMsFor) => {
 
   useEffect(() => {
     if (onShow) {
-      refreshNow();
+      refreshUnlessNew(path);
       return revision.subscribe(refreshNow);
     }
-  }, [onShow, refreshNow]);
+  }, [onShow, path, refreshNow]);
 
   const failing = isOffline || (state.error && state.error.status !== 404);
   const paceMs = failing

@@ -2,6 +2,7 @@ import {useScrollToTop} from '@react-navigation/native';
 import React, {useCallback, useMemo, useRef} from 'react';
 import {FlatList} from 'react-native';
 import {may} from '../../rules/roles';
+import {FIRST_RANGE} from '../Config';
 import {paceForList} from '../Pace';
 import {groupByStatus, sortByName} from '../Standing';
 import Button from '../components/Button';
@@ -22,6 +23,8 @@ import useResource from '../hooks/useResource';
 import useStore from '../hooks/useStore';
 import useUser from '../hooks/useUser';
 import {offline} from '../services/Http';
+import {historyPath, monitorPath} from '../services/Paths';
+import {refreshUnlessNew} from '../services/Resources';
 
 const keyOf = ({monitor}) => monitor.id;
 
@@ -63,7 +66,12 @@ const DashboardScreen = ({navigation}) => {
     [navigation],
   );
   const open = useCallback(
-    id => navigation.navigate('Monitor', {id}),
+    id => {
+      // The requests go out first, so that the server works while the screen is built.
+      refreshUnlessNew(monitorPath(id));
+      refreshUnlessNew(historyPath(id, FIRST_RANGE));
+      setTimeout(() => navigation.navigate('Monitor', {id}));
+    },
     [navigation],
   );
   const refreshAll = useCallback(

@@ -17,7 +17,7 @@ import SectionTitle from '../components/SectionTitle';
 import useLocations from '../hooks/useLocations';
 import useResource from '../hooks/useResource';
 import useUser from '../hooks/useUser';
-import {incidentPath} from '../services/Actions';
+import {incidentPath} from '../services/Paths';
 import {eventTitle, incidentProgress} from '../text/Incidents';
 
 const STATE_LABELS = {

@@ -1,10 +1,8 @@
 // Every write. Each shows its outcome at once, and has the open screen fetch the rest.
+import {incidentPath, monitorPath} from './Paths';
 import {session} from './Preferences';
 import {editList, forget, refreshScreens, setData} from './Resources';
 import {api} from './Session';
-
-export const monitorPath = id => `/monitors/${encodeURIComponent(id)}`;
-export const incidentPath = id => `/incidents/${encodeURIComponent(id)}`;
 
 const withItem = item => list =>
   list.some(({id}) => id === item.id)

@@ -1,9 +1,9 @@
 // Sentry, off until the server names a DSN. An event is rebuilt from the few
 // fields known to be safe: any message may quote an e-mail, a token or a target.
 import {sentryDsn, session} from './Preferences';
+import {loadSentry} from './SentrySdk';
 
 let sentry = null;
-let activeDsn = null;
 
 const withoutQuery = url => url?.split(/[?#]/)[0];
 
@@ -37,29 +37,29 @@ const safeEvent = event => ({
   },
 });
 
-const followSettings = () => {
-  const dsn = sentryDsn.get();
-  if (dsn !== activeDsn) {
-    sentry?.close();
-    activeDsn = dsn;
-    sentry = dsn && require('@sentry/react-native');
-    sentry?.init({
-      dsn,
-      sendDefaultPii: false,
-      maxBreadcrumbs: 0,
-      enableAutoSessionTracking: false,
-      sendClientReports: false,
-      beforeSend: event => (sentryDsn.get() ? safeEvent(event) : null),
-    });
-  }
-  // Native crashes are sent without passing through `beforeSend`.
+// Native crashes are sent without passing through `beforeSend`.
+const nameUser = () =>
   sentry?.setUser(session.get() && {id: session.get().user.id});
+
+const followDsn = async () => {
+  const dsn = sentryDsn.get();
+  await sentry?.close();
+  sentry = dsn && (await loadSentry().catch(() => null));
+  sentry?.init({
+    dsn,
+    sendDefaultPii: false,
+    maxBreadcrumbs: 0,
+    enableAutoSessionTracking: false,
+    sendClientReports: false,
+    beforeSend: event => (sentryDsn.get() ? safeEvent(event) : null),
+  });
+  nameUser();
 };
 
 export const startCrashReports = () => {
-  sentryDsn.subscribe(followSettings);
-  session.subscribe(followSettings);
-  followSettings();
+  sentryDsn.subscribe(followDsn);
+  session.subscribe(nameUser);
+  followDsn();
 };
 
 export const reportCrash = error => sentry?.captureException(error);

@@ -8,6 +8,7 @@ import {api} from './Session';
 import {createStore} from './Store';
 
 const MAX_IN_MEMORY = 60;
+const NEW_FOR_MS = 1500;
 
 // `confirmed` turns true when the server, and not only the cache, has answered.
 const NOTHING = {
@@ -112,12 +113,10 @@ export const refresh = path => {
     return Promise.resolve();
   }
   const resource = resourceAt(path);
-  if (resource.request?.revision !== revision.get()) {
+  if (!resource.request || resource.revision !== revision.get()) {
     cancel(resource);
-    const request = {
-      controller: new AbortController(),
-      revision: revision.get(),
-    };
+    resource.revision = revision.get();
+    const request = {controller: new AbortController()};
     request.done = fetchInto(path, resource, request.controller.signal).then(
       () => {
         resource.request =
@@ -127,6 +126,19 @@ export const refresh = path => {
     resource.request = request;
   }
   return resource.request.done;
+};
+
+// For a screen coming on show, which may just have had its data fetched for it.
+export const refreshUnlessNew = path => {
+  const resource = resourceAt(path);
+  const {confirmed, fetchedAt} = resource.get();
+  if (
+    !confirmed ||
+    resource.revision !== revision.get() ||
+    serverNow() - fetchedAt > NEW_FOR_MS
+  ) {
+    refresh(path);
+  }
 };
 
 // Older pages of a list are not kept.

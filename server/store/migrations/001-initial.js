@@ -89,7 +89,8 @@ const statements = ({id, clustered}) => [
   `create table monitor_states (
     "monitorId" integer primary key references monitors on delete cascade,
     "wakeAt" bigint,
-    state text not null)`,
+    state text not null,
+    gathering text not null)`,
   'create index monitor_states_by_wake on monitor_states ("wakeAt") where "wakeAt" is not null',
   `create table down_spans (
     "monitorId" integer not null references monitors on delete cascade,
