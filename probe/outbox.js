@@ -2,8 +2,9 @@
 const {repeat} = require('./repeat');
 
 const BATCH_SIZE = 500;
-// Long enough for checks that started together to share a request.
-const GATHER_MS = 250;
+const LOOK_MS = 250;
+// A request costs the server more than its results do, so routine passes wait for company.
+const ROUTINE_WAIT_MS = 1000;
 const RETRY_MS = 2000;
 // Only reached if the disk fails while the server is away.
 const MAX_IN_MEMORY = 50000;
@@ -12,6 +13,7 @@ const MAX_IN_MEMORY = 50000;
 const startOutbox = (send, spool, log) => {
   let waiting = [];
   let spooled = true;
+  let sendBy = Infinity;
 
   const spill = () => {
     waiting = waiting.slice(-MAX_IN_MEMORY);
@@ -33,6 +35,7 @@ const startOutbox = (send, spool, log) => {
 
   const sendWaiting = async signal => {
     const results = waiting.slice(0, BATCH_SIZE);
+    sendBy = waiting.length > results.length ? 0 : Infinity;
     await send({results, backlog: waiting.length > results.length}, signal);
     waiting.splice(0, results.length);
   };
@@ -46,19 +49,25 @@ const startOutbox = (send, spool, log) => {
         while (spooled) {
           await sendSpooled(signal);
         }
-        if (waiting.length > 0) {
+        if (waiting.length > 0 && performance.now() >= sendBy) {
           await sendWaiting(signal);
         }
       } catch (error) {
         spill();
         throw error;
       }
-      return waiting.length >= BATCH_SIZE ? 0 : GATHER_MS;
+      return waiting.length >= BATCH_SIZE ? 0 : LOOK_MS;
     },
   );
 
   return {
-    add: result => waiting.push(result),
+    add(result, {routine} = {}) {
+      waiting.push(result);
+      sendBy = Math.min(
+        sendBy,
+        routine ? performance.now() + ROUTINE_WAIT_MS : 0,
+      );
+    },
     async stop() {
       await stopSending();
       spill();

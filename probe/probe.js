@@ -24,22 +24,29 @@ const startProbe = ({serverUrl, token, dataDir}, log) => {
   let clockOffset;
   const now = () => Math.floor(performance.now() + clockOffset);
 
-  const check = async ({monitor, cycleAt}) => {
+  const run = async ({monitor, cycleAt}) => {
     const checkedAt = toIso(Math.max(now(), cycleAt));
-    outbox.add({
+    const outcome = await runCheck({...monitor, location});
+    const result = {
       monitorId: monitor.id,
       startAt: monitor.startAt,
       cycleAt: toIso(cycleAt),
       checkedAt,
-      ...(await runCheck({...monitor, location})),
+      ...outcome,
+    };
+    // Someone is waiting to see a first result.
+    outbox.add(result, {
+      routine: outcome.ok && result.cycleAt !== result.startAt,
     });
   };
 
-  const startDueChecks = () => {
+  const startDueCheck = () => {
     clearTimeout(timer);
-    const {checks, waitMs} = scheduler.takeDue(now());
-    timer = setTimeout(startDueChecks, waitMs);
-    checks.forEach(check);
+    const {check, waitMs} = scheduler.takeDue(now());
+    timer = setTimeout(startDueCheck, waitMs);
+    if (check) {
+      run(check);
+    }
   };
 
   const deliver = (body, signal) =>
@@ -56,6 +63,9 @@ const startProbe = ({serverUrl, token, dataDir}, log) => {
       ).catch(error => {
         // The server may come back from a backup, with other monitors under the same version.
         version = '';
+        if (error.status === 401) {
+          scheduler.assign([], now());
+        }
         throw error;
       });
       clockOffset = fromIso(answer.serverTime) - performance.now();
@@ -68,7 +78,7 @@ const startProbe = ({serverUrl, token, dataDir}, log) => {
       version = answer.version;
       if (answer.monitors) {
         scheduler.assign(answer.monitors, now());
-        startDueChecks();
+        startDueCheck();
       }
       return refetchPauseMs(answer.monitors ?? []);
     },

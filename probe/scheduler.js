@@ -2,9 +2,16 @@
 const {currentCycleAt, nextCycleAt} = require('../rules/schedule');
 const {SECOND, fromIso} = require('../rules/time');
 
-// However many are due, as after a start or a bulk import, they begin at this pace.
-const STARTS_AT_ONCE = 20;
-const PACE_MS = 40;
+// Checks start one at a time, or each would be timed with the others' connection set-up in it.
+const GAP_MS = 2;
+const GAP_AFTER_TLS_MS = 10;
+// With this many waiting, as after a start or a bulk import, keeping up matters more.
+const LONG_QUEUE = 50;
+
+const gapAfter = ({target}, queued) =>
+  target.startsWith('https:') && queued < LONG_QUEUE
+    ? GAP_AFTER_TLS_MS
+    : GAP_MS;
 
 const entryFor = (monitor, now) => {
   const {intervalSec, phaseMs, startAt, lastCheckedAt} = monitor;
@@ -31,31 +38,31 @@ const createScheduler = () => {
       );
     },
 
-    // Gives the checks to start now, as {monitor, cycleAt}, and how long until there may be more.
+    // Gives the `check` to start now, if any, as {monitor, cycleAt}, and how long until there may be another.
     takeDue(now) {
-      const due = [];
+      let next;
+      let queued = 0;
       let waitMs = SECOND;
       for (const entry of entries.values()) {
         const clockWasSetBack =
           entry.dueAt - now > 2 * entry.schedule.intervalSec * SECOND;
         if (entry.dueAt <= now || clockWasSetBack) {
-          due.push(entry);
+          queued += 1;
+          // The most recently due goes first, so that catching up delays no regular or first check.
+          next = next?.dueAt >= entry.dueAt ? next : entry;
         } else {
           waitMs = Math.min(waitMs, entry.dueAt - now);
         }
       }
-      // The most recently due go first, so that catching up delays no regular or first check.
-      const starting = due
-        .sort((a, b) => b.dueAt - a.dueAt)
-        .slice(0, STARTS_AT_ONCE);
-      const checks = starting.map(entry => {
-        entry.dueAt = nextCycleAt(entry.schedule, now);
-        return {
-          monitor: entry.monitor,
-          cycleAt: currentCycleAt(entry.schedule, now),
-        };
-      });
-      return {checks, waitMs: due.length > starting.length ? PACE_MS : waitMs};
+      if (!next) {
+        return {waitMs};
+      }
+      const {monitor, schedule} = next;
+      next.dueAt = nextCycleAt(schedule, now);
+      return {
+        check: {monitor, cycleAt: currentCycleAt(schedule, now)},
+        waitMs: queued > 1 ? gapAfter(monitor, queued) : waitMs,
+      };
     },
   };
 };

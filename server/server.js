@@ -36,7 +36,7 @@ const startServer = async (settings, log) => {
   context.publicUrl ??= url;
 
   const stops = [
-    repeat('The cycle engine', SECOND / 2, log, context.ticker.tick),
+    repeat('The cycle engine', SECOND, log, context.ticker.tick),
     repeat('Pruning', MINUTE, log, signal => sweep(context, signal)),
   ];
   if (settings.localProbe) {

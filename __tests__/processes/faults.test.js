@@ -1,6 +1,8 @@
 // `npm run faults` runs these at full length.
 const {execFileSync} = require('node:child_process');
+const http = require('node:http');
 const path = require('node:path');
+const zlib = require('node:zlib');
 const Database = require('better-sqlite3');
 const {tempDir} = require('../support/cleanUp');
 const {startIngestLoad} = require('../support/ingestLoad');
@@ -153,4 +155,84 @@ test("results from while the server was away arrive afterwards, across the probe
     ).toHaveLength(1);
   });
   expect(await owner.get('/incidents')).toEqual([]);
+});
+
+test('a clock that is set back, and then forward, is logged, and checking goes on', async () => {
+  const server = await startServe({
+    NODE_OPTIONS: `--require "${require.resolve('../support/clockJump')}"`,
+  });
+  const owner = await server.signIn(OWNER);
+  const {url: target} = await startSite();
+  const {id} = await owner.post('/monitors', {
+    name: 'A',
+    type: 'http',
+    target,
+    locations: ['local'],
+  });
+  for (const [jumps, [keyword, status]] of [
+    ['missing', 'down'],
+    ['ok', 'up'],
+  ].entries()) {
+    process.kill(server.process.pid, 'SIGUSR2');
+    await server.process.waitFor(
+      new RegExp(`(the clock was set[^]*){${jumps + 1}}`),
+    );
+    await owner.patch(`/monitors/${id}`, {keyword});
+    await eventually(async () =>
+      expect(await owner.get(`/monitors/${id}`)).toMatchObject({
+        status,
+        stale: false,
+      }),
+    );
+  }
+});
+
+test('with a 64 MB heap, what is past a limit is refused and the server lives', async () => {
+  const server = await startServe({NODE_OPTIONS: '--max-old-space-size=64'});
+  const owner = await server.signIn(OWNER);
+  const token = await server.addLocation('fra');
+
+  const declaredHuge = await new Promise((resolve, reject) => {
+    const headers = {
+      'content-type': 'application/json',
+      'content-length': 2 ** 30,
+    };
+    http
+      .request(`${server.url}/auth/request`, {method: 'POST', headers}, resolve)
+      .on('error', reject)
+      .flushHeaders();
+  });
+  expect(declaredHuge.statusCode).toBe(413);
+  const body = {results: Array(300000).fill(0)};
+  expect(
+    (await server.request('POST', '/probe/results', {token, body})).status,
+  ).toBe(413);
+  const locations = Array.from({length: 100000}, (_, index) => String(index));
+  const refused = await owner.call('POST', '/monitors', {
+    type: 'http',
+    target: 'a'.repeat(200000),
+    locations,
+  });
+  expect(refused.body.error.message).toMatch(/2048 characters.*20 locations/);
+
+  const bomb = Buffer.concat(
+    Array(1024).fill(zlib.gzipSync(Buffer.alloc(2 ** 20))),
+  );
+  const site = await startSite((_, response) =>
+    response.writeHead(200, {'content-encoding': 'gzip'}).end(bomb),
+  );
+  for (let count = 0; count < 20; count++) {
+    await owner.post('/monitors', {
+      name: 'A',
+      type: 'http',
+      target: site.url,
+      keyword: 'a',
+      locations: ['local'],
+    });
+  }
+  await eventually(async () =>
+    expect((await owner.get('/monitors')).map(({error}) => error)).toEqual(
+      Array(20).fill('Keyword not found in the first 5 MB'),
+    ),
+  );
 });

@@ -23,6 +23,7 @@ module.exports = {
   'a folded header': `${OK}X: a\r\n b\r\n${BODY}`,
   '80 KB of headers': `${OK}X: ${'a'.repeat(80000)}\r\n${BODY}`,
   'bytes after the body': `${OK}${BODY}EXTRA`,
+  'a second reply after the first': `${OK}${BODY}${OK}${BODY}`,
   'an unknown content encoding': `${OK}Content-Encoding: utf-8\r\n${BODY}`,
   'an unknown charset': `${OK}Content-Type: text/html; charset=bogus\r\n${BODY}`,
 };

@@ -50,6 +50,7 @@ const exchange = (socket, path, headers, {onHead, onBody}) =>
   new Promise((resolve, reject) => {
     const parser = new TolerantParser(HTTPParser.RESPONSE);
     let answered = false;
+    let complete = false;
 
     parser[HTTPParser.kOnHeadersComplete] = ({statusCode, headers: flat}) => {
       if (!answered && !isInterim(statusCode)) {
@@ -57,8 +58,13 @@ const exchange = (socket, path, headers, {onHead, onBody}) =>
         onHead({status: statusCode, headers: headersOf(flat)});
       }
     };
-    parser[HTTPParser.kOnBody] = onBody;
-    parser[HTTPParser.kOnMessageComplete] = () => answered && resolve();
+    parser[HTTPParser.kOnBody] = chunk => complete || onBody(chunk);
+    parser[HTTPParser.kOnMessageComplete] = () => {
+      complete = answered;
+      if (complete) {
+        resolve();
+      }
+    };
 
     socket.on('data', chunk => {
       const error = parser.execute(chunk);

@@ -1,6 +1,6 @@
 // The work that time alone brings on: cycles that stop waiting, missed reports, silent locations.
 const {setImmediate: yieldTurn} = require('node:timers/promises');
-const {HOUR, SECOND} = require('../../rules/time');
+const {HOUR, SECOND, toIso} = require('../../rules/time');
 const {listIdsDueBy} = require('../store/monitors');
 const {readPulse, savePulse} = require('../store/pulse');
 const {advanceMonitors} = require('./advance');
@@ -21,12 +21,19 @@ const advanceDueBy = async (context, time, gather) => {
 };
 
 const createTicker = context => {
-  const {db, clock} = context;
+  const {db, clock, log} = context;
   let pulsedAt = null;
   let tickedAt = null;
 
   const pulse = async now => {
     const aliveAt = await readPulse(db);
+    if (pulsedAt !== null && Math.abs(now - aliveAt) > STALLED_AFTER_MS) {
+      log.info(
+        `Time went from ${toIso(aliveAt)} to ${toIso(
+          now,
+        )}: the clock was set, or the server was held up.`,
+      );
+    }
     if (pulsedAt === null || now - aliveAt > STALLED_AFTER_MS) {
       context.upSince = now;
       const downtime = {from: aliveAt ?? now, to: now};

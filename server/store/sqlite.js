@@ -24,11 +24,13 @@ const openFile = file => {
     mkdirSync(path.dirname(file), {recursive: true, mode: 0o700});
   }
   const database = new Database(file);
+  // A batch of results changes a little of many pages, and each is written whole.
+  database.pragma('page_size = 2048');
   database.pragma('journal_mode = WAL');
   // An acknowledged result must survive a power cut.
   database.pragma('synchronous = FULL');
   // Rarer checkpoints copy each busy page fewer times.
-  database.pragma('wal_autocheckpoint = 4000');
+  database.pragma('wal_autocheckpoint = 12000');
   return database;
 };
 

@@ -47,7 +47,10 @@ const PushBanner = ({navigation}) => {
 
   return (
     message && (
-      <View role="alert" style={[styles.overlay, {paddingTop: top}]}>
+      <View
+        role="alert"
+        aria-live="assertive"
+        style={[styles.overlay, {paddingTop: top}]}>
         <View style={[shared.column, shared.inline]}>
           <Touchable onPress={open} style={styles.message}>
             <AppText kind="name" numberOfLines={2}>
