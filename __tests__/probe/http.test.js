@@ -175,6 +175,13 @@ test.each(Object.entries(ODD_REPLIES))(
   },
 );
 
+test.each([
+  'HTTP/1.1 204 No Content\r\nContent-Length: 5\r\n\r\n',
+  'HTTP/1.0 200 OK\r\nX: 1\r\n',
+])('the bodiless reply %j is Up', async reply => {
+  expect(await errorFor((await startRawSite(reply)).url)).toBe('Up');
+});
+
 describeWith('curl', 'the odd replies', () => {
   test('are all ones that curl takes', async () => {
     for (const reply of Object.values(ODD_REPLIES)) {

@@ -5,6 +5,8 @@ const {CheckFailure} = require('../failures');
 // Chromium's limit.
 const MAX_HEAD_BYTES = 256 * 1024;
 
+const SKIP_BODY = 1;
+
 HTTPParser.encoding = 'latin1';
 HTTPParser.maxHeaderSize = Infinity;
 
@@ -57,6 +59,8 @@ const exchange = (socket, path, headers, {onHead, onBody}) =>
         answered = true;
         onHead({status: statusCode, headers: headersOf(flat)});
       }
+      // These have no body, whatever length they claim.
+      return [204, 304].includes(statusCode) ? SKIP_BODY : 0;
     };
     parser[HTTPParser.kOnBody] = chunk => complete || onBody(chunk);
     parser[HTTPParser.kOnMessageComplete] = () => {
@@ -79,6 +83,10 @@ const exchange = (socket, path, headers, {onHead, onBody}) =>
     });
     socket.on('error', reject);
     socket.on('end', () => {
+      // Some devices hang up in place of the blank line that ends the headers.
+      if (parser.state === 'HEADER') {
+        parser.execute(Buffer.from('\n\n'));
+      }
       parser.finish();
       const when = answered ? 'before the page was complete' : 'with no reply';
       reject(new CheckFailure(`Connection closed ${when}`));
