@@ -1,4 +1,5 @@
 // The HTTP API and the engine's ticker, around one database. Nothing here listens or sets a timer.
+const {constants: zlib} = require('node:zlib');
 const fastify = require('fastify');
 const {MAX_REQUEST_BYTES} = require('../rules/limits');
 const {createChanges} = require('./changes');
@@ -72,6 +73,7 @@ const createApp = async ({db, clock, log, settings}) => {
   await app.register(require('@fastify/etag'), {weak: true});
   await app.register(require('@fastify/compress'), {
     encodings: ['br', 'gzip'],
+    brotliOptions: {params: {[zlib.BROTLI_PARAM_QUALITY]: 2}},
     globalDecompression: false,
     // Compressing on the thread pool, which is large for DNS's sake, leaves memory behind in every thread.
     syncThreshold: Number.MAX_SAFE_INTEGER,

@@ -132,6 +132,14 @@ test('the list answers 304 until something changes, and is compressed', async ()
   });
 });
 
+test('a list longer than a page comes whole', async () => {
+  const ids = [];
+  while (ids.length < 501) {
+    ids.push((await server.addMonitor()).id);
+  }
+  expect((await owner.get('/monitors')).map(({id}) => id)).toEqual(ids);
+});
+
 test("a probe's poll is held until its monitors change", async () => {
   const {version} = await assignments();
   expect((await assignments(`?version=${version}`)).monitors).toBeUndefined();

@@ -1,10 +1,11 @@
+const {setImmediate: yieldTurn} = require('node:timers/promises');
 const v = require('valibot');
 const {RANGES, earliestEnd} = require('../../rules/ranges');
 const {isoTime} = require('../../rules/resultInput');
 const {Refusal, found} = require('../errors');
 const {addMonitor, changeMonitor, removeMonitor} = require('../monitors');
 const {listLocations} = require('../store/locations');
-const {findMonitor, listMonitors} = require('../store/monitors');
+const {findMonitor, monitorPages} = require('../store/monitors');
 const {historyView, latestViews} = require('../views/history');
 const {monitorViews} = require('../views/monitors');
 const {locationView} = require('../views/records');
@@ -40,13 +41,17 @@ module.exports = (app, context) => {
     ),
   );
 
-  app.get('/monitors', allow('view'), async ({user}) =>
-    monitorViews(
-      context,
-      user,
-      await listMonitors(db, {accountId: user.accountId}),
-    ),
-  );
+  // A page at a time, so that a long list neither fills the heap nor holds up results.
+  app.get('/monitors', allow('view'), async ({user}, reply) => {
+    const parts = [];
+    for await (const page of monitorPages(db, user.accountId)) {
+      parts.push(
+        JSON.stringify(await monitorViews(context, user, page)).slice(1, -1),
+      );
+      await yieldTurn();
+    }
+    return reply.type('application/json').send(`[${parts.join()}]`);
+  });
 
   app.get('/monitors/:id', allow('view'), async request =>
     viewOne(request.user, await ownMonitor(request)),

@@ -15,16 +15,6 @@ const listUnresolved = async (db, monitorIds) =>
       .execute()
   ).map(fromRow);
 
-const listTroubledMonitorIds = async (db, accountId) =>
-  (
-    await db
-      .selectFrom('incidents')
-      .select('monitorId')
-      .where('accountId', '=', accountId)
-      .where('state', 'in', UNRESOLVED)
-      .execute()
-  ).map(row => row.monitorId);
-
 const insertIncident = async (trx, incident) =>
   fromRow(
     await trx
@@ -101,7 +91,6 @@ module.exports = {
   insertIncident,
   listEvents,
   listIncidents,
-  listTroubledMonitorIds,
   listUnresolved,
   updateIncident,
 };

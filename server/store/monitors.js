@@ -1,6 +1,8 @@
 // A monitor is its settings, which users change, and its `state`, which the engine changes.
 const {locking} = require('./dialects');
 
+const MONITORS_A_PAGE = 500;
+
 const monitorFromRow = row => {
   row.locations = JSON.parse(row.locations);
   row.paused = row.paused === 1;
@@ -40,10 +42,19 @@ const withStates = db =>
 
 const run = async query => (await query.execute()).map(monitorFromRow);
 
-const listMonitors = (db, where) =>
-  run(withStates(db).where(eb => eb.and(where)));
+const findMonitor = async (db, where) =>
+  (await run(withStates(db).where(eb => eb.and(where))))[0];
 
-const findMonitor = async (db, where) => (await listMonitors(db, where))[0];
+async function* monitorPages(db, accountId) {
+  const query = withStates(db)
+    .where('accountId', '=', accountId)
+    .limit(MONITORS_A_PAGE);
+  let page = await run(query);
+  while (page.length > 0) {
+    yield page;
+    page = await run(query.where('monitors.id', '>', page.at(-1).id));
+  }
+}
 
 const listActiveMonitorsAt = (db, locationId) =>
   run(
@@ -140,8 +151,8 @@ module.exports = {
   insertMonitor,
   listActiveMonitorsAt,
   listIdsDueBy,
-  listMonitors,
   lockMonitors,
+  monitorPages,
   saveStates,
   updateSettings,
 };

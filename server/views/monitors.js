@@ -7,7 +7,7 @@ const {maskTarget} = require('../../rules/targets');
 const {toIso} = require('../../rules/time');
 const {groupByError} = require('../../rules/wording');
 const {startAtOf} = require('../engine/state');
-const {listTroubledMonitorIds} = require('../store/incidents');
+const {listUnresolved} = require('../store/incidents');
 const {countResults} = require('../store/results');
 
 const meanResponseMs = results => {
@@ -90,7 +90,11 @@ const monitorViews = async ({db, clock, publicUrl}, user, monitors) => {
       .map(({id}) => id),
     lastDay.edgeOf(now),
   );
-  const troubledIds = new Set(await listTroubledMonitorIds(db, user.accountId));
+  const incidents = await listUnresolved(
+    db,
+    monitors.map(({id}) => id),
+  );
+  const troubledIds = new Set(incidents.map(({monitorId}) => monitorId));
   const reportBase = may(user, 'edit') ? `${publicUrl}/report/` : undefined;
   return monitors.map(monitor =>
     viewOf(monitor, {

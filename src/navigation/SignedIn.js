@@ -41,7 +41,7 @@ const PRELOAD_AFTER_MS = 700;
 const preloadChart = () => {
   require('react-native-gesture-handler');
   require('react-native-reanimated');
-  require('react-native-svg-charts/lib/module/line-chart');
+  require('../components/chart/Plot');
   require('d3-scale');
 };
 

@@ -77,6 +77,8 @@ const onFailure = failure => {
 export const createClient = () => {
   const client = axios.create({
     timeout: REQUEST_TIMEOUT_MS,
+    // There are no cookies, and in a browser each request would wait to look for one.
+    withXSRFToken: false,
     transitional: {...axios.defaults.transitional, clarifyTimeoutError: true},
     validateStatus: status => status < 300 || status === 304,
   });

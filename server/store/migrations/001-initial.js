@@ -80,7 +80,7 @@ const statements = ({id, clustered}) => [
     "createdAt" bigint not null,
     "updatedAt" bigint not null,
     "restartedAt" bigint)`,
-  'create index monitors_by_account on monitors ("accountId")',
+  'create index monitors_by_account on monitors ("accountId", id)',
   `create table monitor_locations (
     "locationId" integer not null references locations,
     "monitorId" integer not null references monitors on delete cascade,

@@ -1,12 +1,12 @@
 import React, {useMemo, useState} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {
   Gesture,
   GestureDetector,
   GestureHandlerRootView,
 } from 'react-native-gesture-handler';
 import {readingsAt} from '../../ChartModel';
-import {themed} from '../../Theme';
+import {GUTTER, MAX_WIDTH, themed} from '../../Theme';
 import {chartSummary} from '../../text/Charts';
 import AxisLabels from './AxisLabels';
 import Lanes from './Lanes';
@@ -54,7 +54,10 @@ const useStyles = themed(colors => ({
 // With no `unit`, as for a heartbeat, there are lanes only.
 const Chart = ({title, model, outdated}) => {
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
+  // An estimate, until it is measured.
+  const [width, setWidth] = useState(
+    Math.min(useWindowDimensions().width, MAX_WIDTH) - 2 * GUTTER - AXIS_WIDTH,
+  );
   const [touchedAt, setTouchedAt] = useState(null);
   const {from, to, unit} = model;
   const summary = useMemo(() => chartSummary(title, model), [title, model]);
@@ -79,12 +82,10 @@ const Chart = ({title, model, outdated}) => {
       <Readout model={model} cursor={cursor} />
       <View accessible role="img" aria-label={summary} style={styles.layers}>
         <View style={[styles.plot, !unit && styles.noPlot]}>
-          {unit && <Plot model={model} />}
+          {unit && <Plot model={model} width={width} />}
         </View>
-        {width > 0 && <Lanes model={model} width={width} outdated={outdated} />}
-        {width > 0 && (
-          <AxisLabels model={model} width={width} withValues={Boolean(unit)} />
-        )}
+        <Lanes model={model} width={width} outdated={outdated} />
+        <AxisLabels model={model} width={width} withValues={Boolean(unit)} />
         <GestureDetector gesture={drag} touchAction="pan-y">
           <View
             testID="chart-touch"

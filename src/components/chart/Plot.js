@@ -2,7 +2,7 @@ import React from 'react';
 import {StyleSheet} from 'react-native';
 import {G, Path} from 'react-native-svg';
 import Grid from 'react-native-svg-charts/lib/module/grid';
-import LineChart from 'react-native-svg-charts/lib/module/line-chart';
+import GroupedLineChart from 'react-native-svg-charts/lib/module/line-chart/line-chart-grouped';
 import {useColors} from '../../Theme';
 import {INSET, PLOT_HEIGHT, boxesOf} from './geometry';
 
@@ -12,6 +12,11 @@ const MANY_LINES = 6;
 const styles = StyleSheet.create({
   plot: {height: PLOT_HEIGHT, marginHorizontal: -INSET},
 });
+
+// The library draws nothing until it has been measured, which costs two blank frames.
+class LineChart extends GroupedLineChart {
+  state = {width: this.props.firstWidth, height: PLOT_HEIGHT};
+}
 
 const timeOf = ({item}) => item.at;
 const valueOf = ({item}) => item.value;
@@ -67,7 +72,7 @@ const Dots = ({data, x, y}) =>
       ),
   );
 
-const Plot = ({model}) => {
+const Plot = ({model, width}) => {
   const strokeWidth = model.series.length > MANY_LINES ? 1 : 1.6;
   const styled = (line, svg) =>
     line ? {...line, svg: {strokeLinejoin: 'round', ...svg}} : [];
@@ -86,6 +91,7 @@ const Plot = ({model}) => {
   ];
   return (
     <LineChart
+      firstWidth={width + 2 * INSET}
       style={styles.plot}
       data={lines}
       xAccessor={timeOf}
