@@ -11,7 +11,7 @@ const RANGES = {
   '30d': {
     label: '30 d',
     spanMs: 30 * DAY,
-    chartStepMs: 3 * HOUR,
+    chartStepMs: 4 * HOUR,
     bucketSize: '1h',
   },
   '90d': {label: '90 d', spanMs: 90 * DAY, chartStepMs: DAY, bucketSize: '1d'},
