@@ -1,6 +1,5 @@
 import React, {useCallback, useState} from 'react';
 import Button from './Button';
-import OptionSheet from './OptionSheet';
 
 // Shows the chosen one of `options`, a list of {value, label}, and offers the rest in a bottom sheet.
 const SheetPicker = ({title, value, options, onChange, ...props}) => {
@@ -8,6 +7,8 @@ const SheetPicker = ({title, value, options, onChange, ...props}) => {
   const show = useCallback(() => setOpen(true), []);
   const hide = useCallback(() => setOpen(false), []);
   const {label} = options.find(option => option.value === value);
+  // Not imported above, which would add the sheet's libraries to start-up.
+  const OptionSheet = open && require('./OptionSheet').default;
   return (
     <>
       <Button

@@ -36,15 +36,6 @@ const monitorFormScreen = () => require('../screens/MonitorFormScreen').default;
 const incidentScreen = () => require('../screens/IncidentScreen').default;
 const teamScreen = () => require('../screens/TeamScreen').default;
 
-// The next tap is most likely on a monitor, so its heaviest libraries load while the Dashboard is being read.
-const PRELOAD_AFTER_MS = 700;
-const preloadChart = () => {
-  require('react-native-gesture-handler');
-  require('react-native-reanimated');
-  require('../components/chart/Plot');
-  require('d3-scale');
-};
-
 const useNavigationTheme = () => {
   const colors = useColors();
   return useMemo(() => {
@@ -77,11 +68,6 @@ const SignedIn = ({path, onLeave}) => {
       onLeave(sessionExpired.get() ? pathOf(lastState.current) : undefined),
     [onLeave],
   );
-
-  useEffect(() => {
-    const timer = setTimeout(preloadChart, PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   const handleReady = useCallback(() => setReady(true), []);
   const handleStateChange = useCallback(

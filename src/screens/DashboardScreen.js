@@ -1,5 +1,5 @@
 import {useScrollToTop} from '@react-navigation/native';
-import React, {useCallback, useMemo, useRef} from 'react';
+import React, {useCallback, useEffect, useMemo, useRef} from 'react';
 import {FlatList} from 'react-native';
 import {may} from '../../rules/roles';
 import {FIRST_RANGE} from '../Config';
@@ -22,6 +22,7 @@ import useMonitorFilter from '../hooks/useMonitorFilter';
 import useResource from '../hooks/useResource';
 import useStore from '../hooks/useStore';
 import useUser from '../hooks/useUser';
+import {preloadMonitorDetail} from '../navigation/preload';
 import {offline} from '../services/Http';
 import {historyPath, monitorPath} from '../services/Paths';
 import {refreshUnlessNew} from '../services/Resources';
@@ -84,6 +85,11 @@ const DashboardScreen = ({navigation}) => {
   );
 
   const hasMonitors = sorted.length > 0;
+  useEffect(
+    () => (hasMonitors ? preloadMonitorDetail() : undefined),
+    [hasMonitors],
+  );
+
   const byStatus = {
     groups,
     chosen: filter.status,
