@@ -15,7 +15,7 @@ const {bumpVersions, lockLocations} = require('./store/locations');
 const store = require('./store/monitors');
 
 const readSettings = (input, locationCodes, saved) => {
-  const merged = {paused: false, ...saved, ...input};
+  const merged = {...saved, ...input};
   return {
     ...valid(checkMonitor(merged, {locationCodes, savedTarget: saved?.target})),
     ...valid(checkFields({paused: v.nullish(flag, false)}, merged)),

@@ -5,10 +5,10 @@ const lastDay = require('../../rules/lastDay');
 const {may} = require('../../rules/roles');
 const {maskTarget} = require('../../rules/targets');
 const {toIso} = require('../../rules/time');
-const {groupByError} = require('../../rules/wording');
 const {startAtOf} = require('../engine/state');
 const {listUnresolved} = require('../store/incidents');
 const {countResults} = require('../store/results');
+const {failureFields} = require('./records');
 
 const meanResponseMs = results => {
   const timed = results.filter(isTimed);
@@ -59,8 +59,7 @@ const viewOf = (monitor, {now, edge, troubled, reportBase}) => {
     status,
     stale,
     silentLocations,
-    failingLocations: failing.map(({location}) => location),
-    error: groupByError(failing)[0]?.error ?? null,
+    ...failureFields(failing),
     uptime24h: lastDay.lastDayUptime(hours, now, edge),
     strip: lastDay.stripOf(hours, now),
     updatedAt: toIso(monitor.updatedAt),

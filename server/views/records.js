@@ -39,7 +39,6 @@ const locationView = (location, now) => ({
 const failureFields = failing => ({
   failingLocations: failing.map(({location}) => location),
   error: groupByError(failing)[0]?.error ?? null,
-  failures: failing,
 });
 
 const incidentView = incident => ({
@@ -54,6 +53,7 @@ const incidentView = incident => ({
   ackAt: toIso(incident.ackAt),
   resolvedAt: toIso(incident.resolvedAt),
   ...failureFields(incident.failing),
+  failures: incident.failing,
   note: incident.note,
 });
 
@@ -64,6 +64,7 @@ const eventView = ({at, event, severity, byName, note, failing}) => ({
   byName,
   note,
   ...failureFields(failing),
+  failures: failing,
 });
 
 const alertView = alert => ({
@@ -80,6 +81,7 @@ module.exports = {
   alertView,
   deviceView,
   eventView,
+  failureFields,
   incidentView,
   locationView,
   userView,
